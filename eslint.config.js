@@ -1,0 +1,62 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+const UI = ['screens', 'components', 'navigation', 'theme', 'hooks'];
+const REACT = ['react', 'react/*', 'react-*', '@react-*/*', 'expo', 'expo-*', 'zustand'];
+const NODE = ['node:*'];
+const within = (folders) => folders.map((folder) => `./src/${folder}`);
+
+/** What each layer may not import. docs/architecture.md draws the same order. */
+const zones = [
+  { target: within(['domain']), from: './src', except: ['./domain'] },
+  { target: within(['db']), from: './src', except: ['./db', './domain'] },
+  { target: within(['sync']), from: './src', except: ['./sync', './domain'] },
+  { target: within(['platform']), from: within(['db', 'workspace', 'store', ...UI]) },
+  { target: within(['workspace']), from: within(['platform', 'store', ...UI]) },
+  { target: within(['store']), from: within(['db', 'sync', ...UI]) },
+  { target: within(UI), from: within(['db', 'sync', 'workspace']) },
+  { target: './desktop', from: './src', except: ['./domain', './sync/format'] },
+];
+
+const forbid = (files, ...patterns) => ({
+  files,
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
+});
+
+module.exports = defineConfig([
+  { ignores: ['dist', '.expo', '.cache', 'ios', 'android', 'test-results', 'playwright-report'] },
+  expo,
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      'import/no-restricted-paths': ['error', { zones }],
+      // tsc checks these, and they parse every imported package.
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  forbid(['src/{domain,sync,workspace}/**'], {
+    group: [...REACT, ...NODE],
+    message: 'This layer is plain TypeScript: no React, Expo or Node.',
+  }),
+  forbid(['src/store/**'], { group: ['./*Store'], message: 'Stores never import each other.' }),
+  {
+    files: ['src/domain/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "MemberExpression[object.name='Date'][property.name='now'], NewExpression[callee.name='Date'][arguments.length=0]",
+          message: 'Rules take the time as an argument.',
+        },
+      ],
+    },
+  },
+  { files: ['*.js', '**/*.mjs', 'plugins/**'], languageOptions: { globals: globals.node } },
+  { files: ['__tests__/**'], languageOptions: { globals: globals.jest } },
+]);

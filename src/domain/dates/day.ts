@@ -1,0 +1,40 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { getISODay } from 'date-fns/getISODay';
+import { isExists } from 'date-fns/isExists';
+import { parseISO } from 'date-fns/parseISO';
+
+/** A calendar date in the device's zone, written YYYY-MM-DD, so days compare as strings. */
+export type Day = string;
+
+export const DAY_MS = 24 * 60 * 60 * 1000;
+
+export function dayOf(instant: number | Date): Day {
+  return formatISO(instant, { representation: 'date' });
+}
+
+/** Local midnight at the start of the day. */
+export function dateOf(day: Day): Date {
+  return parseISO(day);
+}
+
+export function isDay(text: string): boolean {
+  return (
+    /^\d{4}-\d\d-\d\d$/.test(text) &&
+    isExists(Number(text.slice(0, 4)), Number(text.slice(5, 7)) - 1, Number(text.slice(8)))
+  );
+}
+
+export function shiftDay(day: Day, days: number): Day {
+  return dayOf(addDays(dateOf(day), days));
+}
+
+export function daysBetween(from: Day, to: Day): number {
+  return differenceInCalendarDays(dateOf(to), dateOf(from));
+}
+
+/** 1 is Monday and 7 is Sunday. */
+export function weekdayOf(day: Day): number {
+  return getISODay(dateOf(day));
+}

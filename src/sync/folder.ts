@@ -1,0 +1,55 @@
+export interface FolderEntry {
+  /** Relative to the folder, with forward slashes. */
+  path: string;
+  size: number;
+  modifiedAt: number;
+  /** Changes whenever the content may have. Compare it; never interpret it. */
+  tag: string;
+  /** The provider lists the file, but its content has not reached this device. */
+  pending?: boolean;
+}
+
+export type FolderFault =
+  /** Slow or out of reach for now. */
+  | 'offline'
+  /** Signed out, or the permission was withdrawn. */
+  | 'refused'
+  | 'full'
+  | 'missing'
+  /** The file is not what the writer last read, so it was left alone. */
+  | 'changed'
+  | 'failed';
+
+export class FolderError extends Error {
+  override name = 'FolderError';
+
+  constructor(
+    readonly fault: FolderFault,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+/** The notes folder, wherever it lives. Every method rejects with a FolderError. */
+export interface Folder {
+  /** 'device' is the fallback on a phone, which reaches no other device. */
+  readonly kind: 'icloud' | 'picked' | 'desktop' | 'device' | 'memory';
+  /** Tells one folder from another, and stays the same across launches. */
+  readonly id: string;
+  /** For people: a path or a provider's name. */
+  readonly label: string;
+  /** Every file at any depth, leaving out dot-folders other than `.app` and `.trash`. */
+  list(): Promise<FolderEntry[]>;
+  /** The entries of those paths that are files. */
+  stat(paths: readonly string[]): Promise<FolderEntry[]>;
+  /** One result a path, so that one bad file does not stop the rest. */
+  read(paths: readonly string[]): Promise<(Uint8Array | FolderError)[]>;
+  /** Makes parent folders. `expectedTag` is the tag last read, or null for a file that must be new. */
+  write(path: string, bytes: Uint8Array, expectedTag: string | null): Promise<FolderEntry>;
+  /** Never replaces a file at `to`, though it may change a name's case. */
+  move(from: string, to: string): Promise<FolderEntry>;
+  remove(path: string, expectedTag: string): Promise<void>;
+  /** Reports the files that changed, or null when it cannot tell which (as after a reconnect). */
+  watch(listener: (paths: readonly string[] | null) => void): () => void;
+}
