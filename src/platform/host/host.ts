@@ -2,4 +2,13 @@
 export interface Host {
   /** Names this workspace's database and settings, so that two folders never mix. */
   workspaceId(): Promise<string>;
+  /** Purchases go to a pretend store that charges nothing. */
+  readonly sandboxStore: boolean;
+  /**
+   * Resolves once this window alone may open the database. When another window asks for it,
+   * `onHandOver` saves what is unsaved, and then this one steps aside.
+   */
+  claim(onHandOver: () => Promise<void>): Promise<void>;
+  /** What starts the read-only MCP server on this folder. Desktop only. */
+  mcpCommand?(): { command: string; args: string[] };
 }
