@@ -6,8 +6,9 @@ const config: ExpoConfig = {
   slug: 'notes-habit-tracker',
   version,
   userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
   ios: { supportsTablet: true },
-  web: { bundler: 'metro', output: 'single' },
+  web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
 };
 
 export default config;
