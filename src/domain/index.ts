@@ -1,0 +1,3 @@
+// The task rules for other programs. The app itself imports each module directly.
+export { setTaskDone } from './tasks/editBody';
+export { parseTasks, type ParsedTask } from './tasks/parseTasks';

@@ -1,0 +1,31 @@
+import { endOfLine } from './lines';
+
+const OPENER = /^\ufeff?---[ \t]*\r?\n/;
+const CLOSER = /^(?:---|\.\.\.)$/;
+const KEY = /^(?:"[^"]*"|'[^']*'|(?![-*+>] |\d+[.)] )[^\s#[][^:]*):(?=\s|$)/;
+
+/**
+ * Where a YAML mapping at the very top ends, or 0. Only its outline is checked, which is enough
+ * to tell it from writing between two rules and keeps a YAML parser out of every save.
+ */
+export function frontMatterEnd(text: string): number {
+  const opener = OPENER.exec(text);
+  if (!opener) return 0;
+  let hasKey = false;
+  let takesList = false;
+  for (let start = opener[0].length; start < text.length;) {
+    const end = endOfLine(text, start);
+    const line = text.slice(start, end).trimEnd();
+    start = end + 1;
+    if (CLOSER.test(line)) return hasKey ? end : 0;
+    if (/^\s*(?:#|$)/.test(line)) continue;
+    const key = KEY.exec(line);
+    if (key) {
+      hasKey = true;
+      takesList = /^\s*(?:#|$)/.test(line.slice(key[0].length));
+    } else if (!(hasKey && /^[\s\]}]/.test(line)) && !(takesList && /^-(?: |$)/.test(line))) {
+      return 0;
+    }
+  }
+  return 0;
+}
