@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { goBack, navigate } from '../navigation/navigationRef';
+import { space } from '../theme/metrics';
+import { useColours } from '../theme/useColours';
+import { IconButton } from './IconButton';
+
+export interface ScreenHeaderProps {
+  title: string;
+  /** Drawn in place of the title's text. */
+  heading?: ReactNode;
+  /** Shows Back, for a screen above the tabs. The tabs show Search instead. */
+  back?: boolean;
+  actions?: ReactNode;
+}
+
+export function ScreenHeader({ title, heading, back, actions }: ScreenHeaderProps) {
+  const colours = useColours();
+  const { top } = useSafeAreaInsets();
+  const paint = { backgroundColor: colours.surface, borderColor: colours.outlineVariant };
+  return (
+    <View style={[styles.header, paint, { paddingTop: top }]}>
+      {back && (
+        <IconButton icon="arrow-left" label="Back" colour={colours.primary} onPress={goBack} />
+      )}
+      <View style={[styles.heading, !back && styles.inset]}>
+        {heading ?? (
+          <Text
+            role="heading"
+            numberOfLines={1}
+            style={[styles.title, { color: colours.onSurface }]}
+          >
+            {title}
+          </Text>
+        )}
+      </View>
+      {actions}
+      {!back && <IconButton icon="magnify" label="Search" onPress={() => navigate('Search')} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    borderBottomWidth: 1,
+  },
+  heading: { flex: 1, minHeight: 56, justifyContent: 'center', paddingHorizontal: space.xs },
+  inset: { paddingLeft: space.md },
+  title: { fontSize: 20, fontWeight: '700' },
+});

@@ -1,0 +1,7 @@
+// What phones need to follow gestures and stay clear of the keyboard. The web twin uses plain views.
+export { GestureHandlerRootView } from 'react-native-gesture-handler';
+export {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardProvider,
+} from 'react-native-keyboard-controller';

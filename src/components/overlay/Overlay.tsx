@@ -1,0 +1,49 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from '../input';
+import { useScreenActive } from '../../hooks/useScreenActive';
+import { rememberFocus } from '../../platform/focus';
+
+interface Props {
+  label: string;
+  /** The colour of what lies around the content; clear by default. */
+  scrim?: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+function OpenOverlay({ label, scrim, onClose, children }: Props) {
+  // Taken while rendering, before a field inside can take the focus.
+  const [restoreFocus] = useState(rememberFocus);
+  useEffect(() => restoreFocus, [restoreFocus]);
+
+  // Not a Pressable, which the focus trap would stop at.
+  const dismiss = Platform.OS === 'web' ? { onClick: onClose } : { onTouchEnd: onClose };
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
+        <View {...dismiss} style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]} />
+        {children}
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+/**
+ * A layer over the app that holds the focus and closes on Escape, Back or a press outside.
+ * It steps aside while another screen, such as the paywall, covers the one that opened it.
+ */
+export function Overlay(props: Props) {
+  return useScreenActive() ? <OpenOverlay {...props} /> : null;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space } from '../theme/metrics';
+import { useColours } from '../theme/useColours';
+import { TabButton } from './TabButton';
+import { TABS } from './tabs';
+
+interface Props {
+  current: string | undefined;
+  /** A rail down the side, for wide windows. */
+  rail?: boolean;
+}
+
+export function TabBar({ current, rail }: Props) {
+  const { surface, outlineVariant } = useColours();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <View
+      role="navigation"
+      style={[
+        { backgroundColor: surface, borderColor: outlineVariant },
+        rail ? [styles.rail, { paddingTop: top }] : [styles.bar, { paddingBottom: bottom }],
+      ]}
+    >
+      <View role="tablist" style={rail ? styles.column : styles.row}>
+        {TABS.map((tab) => (
+          <TabButton key={tab.name} tab={tab} active={tab.name === current} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: 1 },
+  rail: { width: 84, borderRightWidth: 1 },
+  row: { flexDirection: 'row', padding: 2 },
+  column: { gap: space.xs, padding: 6 },
+});

@@ -1,0 +1,17 @@
+export interface KeyPress {
+  /** As in KeyboardEvent: 'k', 'Enter', 'ArrowLeft', ' '. */
+  key: string;
+  /** The physical key, such as 'KeyK' or 'Digit1'. */
+  code: string;
+  /** Ctrl, or Cmd on a Mac. */
+  command: boolean;
+  shift: boolean;
+  alt: boolean;
+  /** The focus is in a text field. */
+  inField: boolean;
+  /** A dialog or menu is open. */
+  inDialog: boolean;
+}
+
+/** Returns true if it used the key, which then does nothing else. */
+export type KeyHandler = (press: KeyPress) => boolean | void;
