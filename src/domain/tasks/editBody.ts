@@ -113,7 +113,7 @@ function prefixOf(line: string): string {
 /** The extra indent that lines a sub-task up with its parent's box. */
 function stepUnder(line: string, prefix: string): string {
   const marker = line.slice(marginAt(line, 0).end, findBox(line, 0) - 1);
-  if ((prefix + marker).includes('\t')) return '\t';
+  if (prefix.endsWith('\t') && !prefix.includes('>')) return '\t';
   return ' '.repeat(marker.length + Number(prefix.endsWith('>')));
 }
 

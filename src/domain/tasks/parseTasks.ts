@@ -52,6 +52,7 @@ function nestedUnder(lines: readonly string[], lineIndex: number): NestedLines {
 
 /** The line from `end` on, behind the last `width` columns of its indent, tabs kept where whole. */
 function keepIndent(line: string, end: number, width: number): string {
+  if (!line.includes('\t')) return line.slice(end - width);
   const columns = [0];
   for (let offset = 0; offset < end; offset++) {
     columns.push(columnAfter(line[offset]!, columns[offset]!));

@@ -1,5 +1,7 @@
+import { distance } from 'fastest-levenshtein';
+
 /** From this score up, a line in the same place is an edit of the old one. */
-export const EDITED = 0.6;
+export const EDITED = 0.65;
 
 /** Enough of a text to recognise it by, which bounds the cost of comparing very long lines. */
 const SAMPLE_LENGTH = 200;
@@ -9,27 +11,23 @@ const LINK = /\[\[[^[\]]*\]\]/g;
 export function similarity(first: string, second: string): number {
   const [a, b] = [sampleOf(first), sampleOf(second)];
   const [shorter, longer] = a.length <= b.length ? [a, b] : [b, a];
-  const shared = sharedPairs(a, b);
+  const shared = 1 - distance(a, b) / longer.length;
   const isEdit =
+    shared >= EDITED ||
     longer.startsWith(shorter) ||
     isTypoFix(first, second) ||
     hasEveryWord(longer, shorter) ||
     // Renaming a note rewrites its links, however unlike the two titles are.
-    first.replace(LINK, '[[]]') === second.replace(LINK, '[[]]');
+    a.replace(LINK, '[[]]') === b.replace(LINK, '[[]]');
   return isEdit ? EDITED + (1 - EDITED) * shared : shared;
 }
 
-/** Whether the texts differ in one spot of at most two letters. Another number is another task. */
+/** Whether the texts are at most two letters apart. Another number makes another task. */
 export function isTypoFix(first: string, second: string): boolean {
   if (Math.abs(first.length - second.length) > 2) return false;
-  const [a, b] = [first.toLowerCase(), second.toLowerCase()];
-  const shortest = Math.min(a.length, b.length);
-  let head = 0;
-  let tail = 0;
-  while (head < shortest && a[head] === b[head]) head++;
-  while (head + tail < shortest && a[a.length - 1 - tail] === b[b.length - 1 - tail]) tail++;
-  const changed = [a.slice(head, a.length - tail), b.slice(head, b.length - tail)];
-  return changed.every((part) => part.length <= Math.min(2, head + tail) && !/\d/.test(part));
+  const [a, b] = [sampleOf(first), sampleOf(second)];
+  const allowed = Math.min(2, a.length / 2, b.length / 2);
+  return distance(a, b) <= allowed && a.replace(/\D/g, '') === b.replace(/\D/g, '');
 }
 
 function sampleOf(text: string): string {
@@ -39,22 +37,4 @@ function sampleOf(text: string): string {
 function hasEveryWord(longer: string, shorter: string): boolean {
   const words = new Set(longer.split(' '));
   return shorter.split(' ').every((word) => words.has(word));
-}
-
-/** The Dice coefficient over pairs of neighbouring letters. */
-function sharedPairs(a: string, b: string): number {
-  const unmatched = new Map<string, number>();
-  for (const pair of letterPairs(a)) unmatched.set(pair, (unmatched.get(pair) ?? 0) + 1);
-  let shared = 0;
-  for (const pair of letterPairs(b)) {
-    const left = unmatched.get(pair) ?? 0;
-    if (left > 0) shared++;
-    unmatched.set(pair, left - 1);
-  }
-  return (2 * shared) / (a.length + b.length + 2);
-}
-
-function letterPairs(text: string): string[] {
-  const padded = ` ${text} `;
-  return Array.from({ length: text.length + 1 }, (_, index) => padded.slice(index, index + 2));
 }
