@@ -1,0 +1,104 @@
+import fc from 'fast-check';
+import { shiftDay, weekdayOf } from '../../src/domain/dates/day';
+import {
+  canChangeCheck,
+  describeWeekdays,
+  EVERY_DAY,
+  reschedule,
+  startedOn,
+} from '../../src/domain/habits/schedule';
+import { currentStreak, longestStreak } from '../../src/domain/habits/streaks';
+import { weeklyRates } from '../../src/domain/habits/weeklyRates';
+
+const habit = (from, weekdays = EVERY_DAY) => ({
+  createdAt: from,
+  schedules: [{ from, weekdays }],
+});
+const checks = (...days) => Set.prototype.has.bind(new Set(days));
+
+test('an unchecked today keeps the streak, and a check adds to it', () => {
+  const daily = habit('2027-01-01');
+  expect(currentStreak(daily, checks('2027-01-04', '2027-01-05'), '2027-01-06')).toBe(2);
+  expect(currentStreak(daily, checks('2027-01-04', '2027-01-05', '2027-01-06'), '2027-01-06')).toBe(
+    3,
+  );
+  expect(currentStreak(daily, checks('2027-01-04', '2027-01-05'), '2027-01-07')).toBe(0);
+});
+
+test('unscheduled days are skipped, and ISO weeks cross the new year', () => {
+  const monWedFri = habit('2026-12-28', [1, 3, 5]);
+  const checked = checks('2026-12-28', '2026-12-30', '2027-01-01', '2027-01-04');
+  expect(currentStreak(monWedFri, checked, '2027-01-05')).toBe(4);
+  const weeks = weeklyRates(monWedFri, checked, '2027-01-05');
+  expect(weeks.slice(-2)).toEqual([
+    { monday: '2026-12-28', checked: 3, scheduled: 3, rate: 1 },
+    { monday: '2027-01-04', checked: 1, scheduled: 1, rate: 1 },
+  ]);
+  expect(weeks.slice(0, -2).map((week) => week.rate)).toEqual(Array(10).fill(null));
+});
+
+test('a new schedule leaves past streaks and rates alone', () => {
+  const mondays = habit('2026-12-21', [1]);
+  const daily = { ...mondays, schedules: reschedule(mondays, EVERY_DAY, '2027-01-05') };
+  const checked = checks('2026-12-21', '2026-12-28', '2027-01-04', '2027-01-05');
+  expect(currentStreak(daily, checked, '2027-01-05')).toBe(4);
+  expect(
+    weeklyRates(daily, checked, '2027-01-05')
+      .slice(-3)
+      .map((week) => week.rate),
+  ).toEqual([1, 1, 1]);
+  expect(reschedule(daily, [1], '2027-01-05')).toEqual(mondays.schedules);
+});
+
+test('a check on an unscheduled day counts for neither streak nor rate', () => {
+  const mondays = habit('2027-01-04', [1]);
+  const checked = checks('2027-01-05');
+  expect(longestStreak(mondays, checked, '2027-01-06')).toBe(0);
+  expect(weeklyRates(mondays, checked, '2027-01-06').at(-1)).toMatchObject({ checked: 0, rate: 0 });
+});
+
+test('an earlier start counts in the rate, and survives a schedule change', () => {
+  const moved = startedOn(habit('2027-01-06'), '2027-01-04');
+  const changed = { ...moved, schedules: reschedule(moved, [7], '2027-01-06') };
+  expect(weeklyRates(changed, checks('2027-01-04'), '2027-01-06').at(-1).rate).toBe(0.5);
+});
+
+test('a streak has no cap, and runs over leap days', () => {
+  expect(currentStreak(habit('2022-01-06'), (day) => day >= '2022-01-06', '2027-01-06')).toBe(1827);
+});
+
+test('checks change today and on the seven days before it', () => {
+  const open = [-8, -7, 0, 1].map((days) =>
+    canChangeCheck(shiftDay('2027-01-06', days), '2027-01-06'),
+  );
+  expect(open).toEqual([false, true, true, false]);
+});
+
+test('schedules are described in words', () => {
+  expect([EVERY_DAY, [1, 2, 3, 4, 5], [7, 1]].map(describeWeekdays)).toEqual([
+    'Every day',
+    'Weekdays',
+    'Mon, Sun',
+  ]);
+});
+
+test('streaks agree with counting runs forwards', () => {
+  const start = '2024-01-20';
+  const marks = fc.array(fc.nat(9).map(Boolean), { minLength: 1, maxLength: 90, size: 'max' });
+  fc.assert(
+    fc.property(fc.subarray(EVERY_DAY, { minLength: 1 }), marks, (weekdays, marked) => {
+      const days = marked.map((_, index) => shiftDay(start, index));
+      const today = days.at(-1);
+      const checked = checks(...days.filter((_, index) => marked[index]));
+      const runs = days
+        .filter((day) => weekdays.includes(weekdayOf(day)) && (day !== today || checked(day)))
+        .map((day) => (checked(day) ? 'x' : ' '))
+        .join('')
+        .split(' ')
+        .map((run) => run.length);
+      expect(currentStreak(habit(start, weekdays), checked, today)).toBe(runs.at(-1));
+      expect(longestStreak(habit(start, weekdays), checked, today)).toBe(Math.max(...runs));
+    }),
+    { seed: 7 },
+  );
+});
