@@ -1,0 +1,51 @@
+import type { Place } from '../editor/fieldText';
+import { isPairStart } from '../editor/textEdit';
+import type { Span } from '../tasks/inlineCode';
+import { splitLines } from '../tasks/lines';
+import { unfoldOffset } from './fold';
+
+const BEFORE = 32;
+const AFTER = 120;
+
+/** Text with one part to highlight. */
+export interface Marked {
+  before: string;
+  match: string;
+  after: string;
+}
+
+export interface Snippet extends Marked {
+  place: Required<Place>;
+}
+
+/** Where in `text` the first of the folded needles that it holds is. */
+export function findSpan(text: string, folded: string, needles: string[]): Span | null {
+  for (const needle of needles) {
+    const at = folded.indexOf(needle);
+    if (at < 0) continue;
+    const start = unfoldOffset(text, at);
+    // A match may stop inside a character that folds to several, such as ß.
+    const last = unfoldOffset(text, at + needle.length - 1);
+    const end = last + 1 + Number(isPairStart(text, last));
+    return { start, end: Math.max(end, unfoldOffset(text, at + needle.length)) };
+  }
+  return null;
+}
+
+/** A match with a little of the text around it, on one line. */
+export function snippetAround(body: string, { start, end }: Span): Snippet {
+  const lines = splitLines(body.slice(0, start));
+  const lead = lines[lines.length - 1]!;
+  const from = lead.length - BEFORE;
+  const before =
+    from > 0
+      ? `…${lead.slice(from + Number(isPairStart(lead, from - 1))).replace(/^\S{0,12}\s/, '')}`
+      : lead.trimStart();
+  const to = end + AFTER - Number(isPairStart(body, end + AFTER - 1));
+  return {
+    before,
+    match: body.slice(start, end),
+    after: body.slice(end, to).replace(/\s+/g, ' ').trimEnd() + (to < body.length ? '…' : ''),
+    place: { line: lines.length - 1, column: lead.length, length: end - start },
+  };
+}
