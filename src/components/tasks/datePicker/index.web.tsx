@@ -1,0 +1,46 @@
+import { useState, type CSSProperties } from 'react';
+import { useColorScheme } from 'react-native';
+import { isDay } from '../../../domain/dates/day';
+import { radius, space } from '../../../theme/metrics';
+import { useColours } from '../../../theme/useColours';
+import { FieldError } from '../../FieldError';
+import { DatePickerSheet, type DatePickerProps } from './DatePickerSheet';
+
+/** The browser's date field. It is open while mounted. */
+export function DatePicker({ day, onFinish }: DatePickerProps) {
+  const colours = useColours();
+  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const [typed, setTyped] = useState(day);
+  const [error, setError] = useState<string>();
+  const set = () => (isDay(typed) ? onFinish(typed) : setError('Enter a day, a month and a year.'));
+  const paint = { colorScheme, color: colours.onSurface, borderColor: colours.outline };
+  return (
+    <DatePickerSheet onSet={set} onCancel={() => onFinish()}>
+      <input
+        autoFocus
+        type="date"
+        aria-label="Date"
+        max="9999-12-31"
+        value={typed}
+        onChange={(event) => setTyped(event.target.value)}
+        onKeyDown={(event) => {
+          if (event.key !== 'Enter') return;
+          // Or the key would go on to press the button that gets the focus back.
+          event.preventDefault();
+          set();
+        }}
+        style={{ ...field, ...paint }}
+      />
+      <FieldError message={error} />
+    </DatePickerSheet>
+  );
+}
+
+const field: CSSProperties = {
+  padding: space.md,
+  font: '1rem system-ui, sans-serif',
+  background: 'none',
+  borderWidth: 1,
+  borderStyle: 'solid',
+  borderRadius: radius.sm,
+};

@@ -1,0 +1,21 @@
+import { daysBetween, weekdayOf, type Day } from '../dates/day';
+
+const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
+const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
+
+/** "Jan 7", with the year when it is not this one. */
+export function shortDate(day: Day, today: Day): string {
+  const date = `${MONTHS[Number(day.slice(5, 7)) - 1]} ${Number(day.slice(8))}`;
+  return day.slice(0, 4) === today.slice(0, 4) ? date : `${date}, ${day.slice(0, 4)}`;
+}
+
+/** A due date as people say it. Only an open task can be overdue. */
+export function dueWords(day: Day, today: Day, done = false): string {
+  const ahead = daysBetween(today, day);
+  if (ahead === 0) return 'Today';
+  if (ahead === 1) return 'Tomorrow';
+  if (ahead > 1 && ahead < 7) return WEEKDAYS[weekdayOf(day) - 1]!;
+  if (ahead > 0 || done) return ahead === -1 ? 'Yesterday' : shortDate(day, today);
+  if (ahead < -30) return `Overdue since ${shortDate(day, today)}`;
+  return ahead === -1 ? '1 day overdue' : `${-ahead} days overdue`;
+}
