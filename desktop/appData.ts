@@ -1,0 +1,44 @@
+import envPaths from 'env-paths';
+import { randomBytes } from 'node:crypto';
+import { mkdirSync, readFileSync, rmSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import { codeOf } from './systemError';
+import { writeDurably } from './folder/writeDurably';
+
+/** The program's own small files. XDG_DATA_HOME, HOME or LOCALAPPDATA decides where. */
+export const appDataPath = (name: string) =>
+  join(envPaths('notes-habit-tracker', { suffix: '' }).data, name);
+
+export function recall(name: string): string | null {
+  try {
+    return readFileSync(appDataPath(name), 'utf8');
+  } catch (error) {
+    if (codeOf(error) === 'ENOENT') return null;
+    throw error;
+  }
+}
+
+export async function remember(name: string, value: string, beforeCommit?: () => void) {
+  const path = appDataPath(name);
+  mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
+  await writeDurably(path, Buffer.from(value), { mode: 0o600, beforeCommit });
+}
+
+export function forget(name: string) {
+  rmSync(appDataPath(name), { force: true });
+}
+
+/** A random value, made on first use. Of two launches at once, the later adopts the earlier's. */
+export async function lastingToken(name: string): Promise<string> {
+  const known = recall(name);
+  if (known) return known;
+  const token = randomBytes(16).toString('hex');
+  try {
+    await remember(name, token, () => {
+      if (recall(name)) throw new Error('Another launch came first.');
+    });
+  } catch (error) {
+    if (!recall(name)) throw error;
+  }
+  return recall(name) ?? token;
+}

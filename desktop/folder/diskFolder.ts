@@ -1,0 +1,117 @@
+import { createHash } from 'node:crypto';
+import { constants, lstatSync, mkdirSync, renameSync, unlinkSync } from 'node:fs';
+import { open } from 'node:fs/promises';
+import { dirname } from 'node:path';
+import PQueue from 'p-queue';
+import { type Folder, FolderError } from '../../src/sync/folder';
+import { causeOf, codeOf } from '../systemError';
+import { entryOf, findEntry, listEntries, tagOf } from './entries';
+import { linkRefusal, locate } from './paths';
+import { watchFolder } from './watchFolder';
+import { syncDirectory, writeDurably } from './writeDurably';
+
+export const MAX_FILE_MB = 256;
+export const MAX_FILE_BYTES = MAX_FILE_MB * 1024 * 1024;
+
+const peek = (place: string) => lstatSync(place, { throwIfNoEntry: false });
+
+const changed = (path: string) =>
+  new FolderError('changed', `"${path}" was changed by another program, so it was left alone.`);
+
+function explain(error: unknown, verb: string, path: string): FolderError {
+  if (error instanceof FolderError) return error;
+  const code = codeOf(error);
+  const fault =
+    code === 'ENOENT' ? 'missing' : code === 'ENOSPC' || code === 'EDQUOT' ? 'full' : 'failed';
+  return new FolderError(fault, `Could not ${verb} "${path}": ${causeOf(error)}.`);
+}
+
+async function readWhole(place: string, path: string): Promise<Uint8Array> {
+  const stats = lstatSync(place);
+  if (stats.isSymbolicLink()) throw linkRefusal(path);
+  if (!stats.isFile()) throw new FolderError('missing', `"${path}" is not a file.`);
+  if (stats.size > MAX_FILE_BYTES) {
+    throw new FolderError('failed', `"${path}" is larger than ${MAX_FILE_MB} MB.`);
+  }
+  const file = await open(place, constants.O_RDONLY | constants.O_NOFOLLOW);
+  return file.readFile().finally(() => file.close());
+}
+
+/**
+ * The folder at `root`, which must be a real path. Each check and the change that it guards are
+ * made synchronously, so that no other request comes between them.
+ */
+export function diskFolder(root: string): Folder {
+  const reads = new PQueue({ concurrency: 16 });
+
+  async function attempt<T>(verb: string, path: string, work: () => Promise<T>): Promise<T> {
+    try {
+      // An unplugged drive must neither read as an empty folder nor be made anew by a write.
+      if (!peek(root)) {
+        throw new FolderError('failed', `The notes folder is no longer at ${root}.`);
+      }
+      return await work();
+    } catch (error) {
+      throw explain(error, verb, path);
+    }
+  }
+
+  const readOne = (path: string) =>
+    reads
+      .add(async () => readWhole(locate(root, path), path), { throwOnTimeout: true })
+      .catch((error) => explain(error, 'read', path));
+
+  return {
+    kind: 'desktop',
+    id: createHash('sha256').update(root).digest('hex').slice(0, 16),
+    label: root,
+
+    list: () => attempt('list', root, () => listEntries(root)),
+
+    stat: (paths) =>
+      attempt('list', root, async () => {
+        const entries = await Promise.all(paths.map((path) => findEntry(root, path)));
+        return entries.filter((entry) => entry !== null);
+      }),
+
+    read: (paths) => attempt('read', root, () => Promise.all(paths.map(readOne))),
+
+    write: (path, bytes, expectedTag) =>
+      attempt('write', path, async () => {
+        const place = locate(root, path);
+        const check = () => {
+          const stats = peek(place);
+          if ((stats ? tagOf(stats) : null) !== expectedTag) throw changed(path);
+          if (stats?.isSymbolicLink()) throw linkRefusal(path);
+          return stats;
+        };
+        const mode = check()?.mode;
+        mkdirSync(dirname(place), { recursive: true });
+        return entryOf(path, await writeDurably(place, bytes, { mode, beforeCommit: check }));
+      }),
+
+    move: (from, to) =>
+      attempt('move', from, async () => {
+        const [source, target] = [locate(root, from), locate(root, to)];
+        const [moving, inTheWay] = [lstatSync(source), peek(target)];
+        if (!moving.isFile()) throw new FolderError('failed', `"${from}" is not a file.`);
+        // Where names ignore case, a file that only changes its case finds itself in the way.
+        const fold = (path: string) => path.normalize().toLowerCase();
+        if (inTheWay && (inTheWay.ino !== moving.ino || fold(from) !== fold(to))) throw changed(to);
+        mkdirSync(dirname(target), { recursive: true });
+        renameSync(source, target);
+        const entry = entryOf(to, lstatSync(target));
+        await syncDirectory(dirname(target));
+        return entry;
+      }),
+
+    remove: (path, expectedTag) =>
+      attempt('remove', path, async () => {
+        const place = locate(root, path);
+        if (tagOf(lstatSync(place)) !== expectedTag) throw changed(path);
+        unlinkSync(place);
+      }),
+
+    watch: (listener) => watchFolder(root, listener),
+  };
+}

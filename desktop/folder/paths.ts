@@ -1,0 +1,37 @@
+import { lstatSync } from 'node:fs';
+import { join } from 'node:path';
+import { FolderError } from '../../src/sync/folder';
+
+const OWN_FOLDERS = ['.app', '.trash'];
+
+/** Other programs' folders, such as .git and .obsidian, are none of our business. */
+export const isForeignFolder = (name: string) =>
+  name.startsWith('.') && !OWN_FOLDERS.includes(name);
+
+/** Before macOS 14, iCloud leaves `.Name.icloud` in place of a file that it has not downloaded. */
+export const withoutStub = (path: string) => path.replace(/(^|\/)\.([^/]+)\.icloud$/, '$1$2');
+export const stubOf = (path: string) => path.replace(/[^/]+$/, '.$&.icloud');
+
+// On Windows a backslash separates, a colon names a drive or stream, and trailing dots are dropped.
+const UNSAFE_NAME = process.platform === 'win32' ? /^$|[\0\\:]|[. ]$/ : /^\.{0,2}$|\0/;
+
+/**
+ * The place on disk of a path that came from the page. Links are never followed, wherever they
+ * point; callers see to that for the last part by using lstat and O_NOFOLLOW.
+ */
+export function locate(root: string, path: string): string {
+  const names = path.split('/');
+  const folders = names.slice(0, -1);
+  if (names.some((name) => UNSAFE_NAME.test(name)) || folders.some(isForeignFolder)) {
+    throw new FolderError('failed', `"${path}" is not a path inside the notes folder.`);
+  }
+  let parent = root;
+  for (const name of folders) {
+    parent = join(parent, name);
+    if (lstatSync(parent, { throwIfNoEntry: false })?.isSymbolicLink()) throw linkRefusal(path);
+  }
+  return join(root, ...names);
+}
+
+export const linkRefusal = (path: string) =>
+  new FolderError('failed', `"${path}" is reached through a link, and links are not followed.`);

@@ -1,0 +1,35 @@
+import { type Folder, type FolderEntry, FolderError } from '../../sync/folder';
+import { apiUrl, askProgram, callProgram, fromJson } from '../host/program';
+import type { PageConfig, ReadIndex } from '../host/protocol';
+import { followChanges } from './followChanges';
+
+const NEWLINE = 0x0a;
+
+function unpackReads(bytes: Uint8Array) {
+  let offset = bytes.indexOf(NEWLINE) + 1;
+  return fromJson<ReadIndex>(bytes.subarray(0, offset)).map((item) =>
+    typeof item === 'number'
+      ? bytes.slice(offset, (offset += item))
+      : new FolderError(item.fault, item.message),
+  );
+}
+
+/** The folder that the desktop program serves. Its other end is desktop/server/folderRoutes.ts. */
+export function desktopFolder(config: PageConfig): Folder {
+  const base = apiUrl(config, '');
+  return {
+    kind: 'desktop',
+    id: config.folderId,
+    label: config.folderPath,
+    list: () => askProgram(`${base}list`),
+    stat: (paths) => askProgram(`${base}stat`, paths),
+    read: async (paths) => unpackReads(await callProgram(`${base}read`, JSON.stringify(paths))),
+    async write(path, bytes, tag) {
+      const query = new URLSearchParams(tag === null ? { path } : { path, tag });
+      return fromJson<FolderEntry>(await callProgram(`${base}write?${query}`, bytes as BodyInit));
+    },
+    move: (from, to) => askProgram(`${base}move`, { from, to }),
+    remove: (path, tag) => askProgram(`${base}remove`, { path, tag }),
+    watch: (listener) => followChanges(`${base}changes`, listener),
+  };
+}

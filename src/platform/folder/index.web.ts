@@ -1,0 +1,34 @@
+import type { Folder } from '../../sync/folder';
+import { pageConfig } from '../host/pageConfig';
+import { apiUrl, askProgram } from '../host/program';
+import type { PageConfig } from '../host/protocol';
+import { desktopFolder } from './desktopFolder';
+import type { FolderSource } from './folderSource';
+
+const listeners = new Set<(folder: Folder) => void>();
+let folder = desktopFolder(pageConfig);
+
+export const folderSource: FolderSource = {
+  current: async () => folder,
+
+  onChange(listener) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  },
+
+  chooser: {
+    // A page is never told the path of a folder that was picked in the browser's dialog.
+    asks: 'path',
+    async choose(choice, path = '') {
+      const question = { path: path.trim(), bring: choice === 'bring' };
+      const config = await askProgram<Partial<PageConfig>>(apiUrl(pageConfig, 'choose'), question);
+      if (choice === 'separate') {
+        location.assign('/');
+      } else {
+        folder = desktopFolder(Object.assign(pageConfig, config));
+        for (const listener of listeners) listener(folder);
+      }
+      return true;
+    },
+  },
+};
