@@ -1,0 +1,41 @@
+/** Raised only for a change that an earlier release would misread. */
+export const FORMAT = 1;
+
+/** The format is in the name, so two devices that write it at once cannot undo each other. */
+export const MARKER_PATH = `.app/format-${FORMAT}`;
+export const MARKER_TEXT = 'Notes Habit Tracker keeps the board, habits and versions here.\n';
+export const TRASH = '.trash';
+
+export type FileRole = 'note' | 'trash' | 'log' | 'version';
+
+const ROLES: [FileRole, RegExp][] = [
+  ['note', /^(?:[^./][^/]*\/)*[^./][^/]*\.md$/i],
+  ['trash', /^\.trash\/[^./][^/]*\.md$/i],
+  ['log', /^\.app\/[^./][^/]*\/records-[^/]*\.jsonl$/],
+  ['version', /^\.app\/[^./][^/]*\/versions\/[^./][^/]*\.json$/],
+];
+
+/** What a path holds, or null for a file that sync has no need to read. */
+export function roleOf(path: string): FileRole | null {
+  return ROLES.find(([, pattern]) => pattern.test(path))?.[0] ?? null;
+}
+
+/** The format that this path announces, or 0 if it is no marker. */
+export function formatOf(path: string): number {
+  return Number(/^\.app\/format-(\d+)$/.exec(path)?.[1] ?? 0);
+}
+
+export const NEWER_FORMAT_MESSAGE =
+  'This folder was written by a newer version of the app. Update the app to sync.';
+
+export const deviceFolder = (device: string) => `.app/${device}/`;
+
+export function logPath(device: string, number: number): string {
+  return `${deviceFolder(device)}records-${String(number).padStart(6, '0')}.jsonl`;
+}
+
+/** The number of one of this device's logs, or 0 for any other path. */
+export function logNumber(device: string, path: string): number {
+  const number = Number(/(\d+)\.jsonl$/.exec(path)?.[1] ?? 0);
+  return path === logPath(device, number) ? number : 0;
+}

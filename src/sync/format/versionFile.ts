@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { fingerprint } from '../../domain/fingerprint';
+import type { NoteVersion } from '../../domain/notes/note';
+import { Refusal } from '../../domain/refusal';
+import { idSchema, instantSchema } from './headerSchema';
+import { deviceFolder } from './layout';
+import { parseJson, toBytes, toText } from './text';
+
+const versionFileSchema = z.object({
+  noteId: idSchema,
+  savedAt: instantSchema,
+  reason: z.enum(['snapshot', 'conflict']),
+  body: z.string(),
+});
+
+export type VersionFile = z.infer<typeof versionFileSchema>;
+
+/** A version's file is written once and never changed. */
+export function versionPath(device: string, { id, reason }: Pick<NoteVersion, 'id' | 'reason'>) {
+  return `${deviceFolder(device)}versions/${reason}-${fingerprint(id)}.json`;
+}
+
+export function writeVersionFile({ noteId, savedAt, reason, body }: VersionFile): Uint8Array {
+  const fields = { noteId, savedAt: new Date(savedAt).toISOString(), reason, body };
+  return toBytes(`${JSON.stringify(fields)}\n`);
+}
+
+export function readVersionFile(bytes: Uint8Array): VersionFile {
+  const { data } = versionFileSchema.safeParse(parseJson(toText(bytes)));
+  if (!data) throw new Refusal('This version has not fully arrived, or is damaged.');
+  return data;
+}
