@@ -1,3 +1,4 @@
+import { NO_ENTITLEMENT } from './entitlement';
 import type { Entitlement } from './entitlementSchema';
 
 /** The same ids are set up in App Store Connect and in Play Console. */
@@ -29,7 +30,7 @@ export function entitlementOf(purchases: readonly StorePurchase[], now: number):
   const [yearly] = live
     .filter(({ productId }) => productId === PRODUCT_IDS.yearly)
     .sort((a, b) => end(b) - end(a));
-  if (!yearly) return { pro: false, kind: 'none', expiresAt: null };
+  if (!yearly) return NO_ENTITLEMENT;
   return {
     pro: true,
     kind: yearly.isTrial ? 'trial' : 'yearly',
