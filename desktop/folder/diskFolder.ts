@@ -48,7 +48,7 @@ export function diskFolder(root: string): Folder {
     try {
       // An unplugged drive must neither read as an empty folder nor be made anew by a write.
       if (!peek(root)) {
-        throw new FolderError('failed', `The notes folder is no longer at ${root}.`);
+        throw new FolderError('offline', `The notes folder is no longer at ${root}.`);
       }
       return await work();
     } catch (error) {

@@ -1,5 +1,6 @@
 import type { Host } from './host';
 import { pageConfig } from './pageConfig';
+import { readyStorage } from './readyStorage';
 import { becomeSoleWindow } from './soleWindow';
 
 /** Puts the screens and fonts that load on demand in the cache, in case the program stops. */
@@ -14,7 +15,8 @@ export const host: Host = {
   sandboxStore: pageConfig.sandboxStore,
   mcpCommand: () => pageConfig.mcpCommand,
   async claim(onHandOver) {
-    await becomeSoleWindow(onHandOver);
+    const { tookOver } = await becomeSoleWindow(onHandOver);
+    await readyStorage(pageConfig.workspaceId, tookOver);
     prefetchAssets();
   },
 };

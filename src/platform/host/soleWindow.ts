@@ -8,8 +8,12 @@ const SAVE_PATIENCE_MS = 5000;
 /** Waits until this is the only window with the database, asking its holder to step aside. */
 export async function becomeSoleWindow(onHandOver: () => Promise<void>) {
   const channel = new BroadcastChannel(NAME);
+  let tookOver = false;
   // Asked again and again, since the holder may itself be a window that has only just won.
-  const asking = setInterval(() => channel.postMessage(null), ASK_EVERY_MS);
+  const asking = setInterval(() => {
+    tookOver = true;
+    channel.postMessage(null);
+  }, ASK_EVERY_MS);
   await new Promise<void>((granted) => {
     // The lock is held for as long as this page lives.
     void navigator.locks.request(NAME, () => new Promise<never>(() => granted()));
@@ -27,4 +31,5 @@ export async function becomeSoleWindow(onHandOver: () => Promise<void>) {
     const from = encodeURIComponent(location.pathname + location.search);
     location.replace(`${ELSEWHERE_PATH}?from=${from}`);
   };
+  return { tookOver };
 }
