@@ -16,7 +16,11 @@ const zones = [
   { target: within(['workspace']), from: within(['platform', 'store', ...UI]) },
   { target: within(['store']), from: within(['db', 'sync', ...UI]) },
   { target: within(UI), from: within(['db', 'sync', 'workspace']) },
-  { target: './desktop', from: './src', except: ['./domain', './sync/format'] },
+  {
+    target: './desktop',
+    from: './src',
+    except: ['./domain', './sync/format', './sync/folder.ts', './platform/host/protocol.ts'],
+  },
 ];
 
 const forbid = (files, ...patterns) => ({
