@@ -1,0 +1,4 @@
+export function onLeaving(listener: () => void): void {
+  window.addEventListener('pagehide', listener);
+  document.addEventListener('visibilitychange', () => document.hidden && listener());
+}

@@ -1,0 +1,46 @@
+import { create } from 'zustand';
+import type { Note } from '../domain/notes/note';
+import { titleKey } from '../domain/notes/title';
+import * as change from '../workspace/notes/changeNotes';
+import * as creation from '../workspace/notes/createNotes';
+import * as reading from '../workspace/notes/readNotes';
+import { showMessage } from './messages';
+import { action, onChange, request, workspace } from './session';
+
+interface NotesState {
+  /** Changed in place, deleted and missing notes included. Select from it, or watch `revision`. */
+  notes: ReadonlyMap<string, Note>;
+  /** The ids of the present notes with each title key; links go to the first. */
+  titles: ReadonlyMap<string, readonly string[]>;
+  revision: number;
+}
+
+export const useNotesStore = create<NotesState>(() => ({
+  notes: workspace.notes,
+  titles: workspace.titles,
+  revision: 0,
+}));
+
+onChange(({ loaded, notes }) => {
+  if (loaded || notes.length > 0)
+    useNotesStore.setState((state) => ({ revision: state.revision + 1 }));
+});
+
+export const useNote = (noteId: string) => useNotesStore((state) => state.notes.get(noteId));
+
+export function noteIdByTitle(title: string): string | undefined {
+  return workspace.titles.get(titleKey(title))?.[0];
+}
+
+export const createNote = action(creation.createNote);
+export const ensureDailyNote = action(creation.ensureDailyNote);
+export const renameNote = request(change.renameNote);
+export const setNoteFont = action(change.setNoteFont);
+export const restoreNote = action(change.restoreNote);
+export const readBody = request(reading.readBody);
+export const eachBody = request(reading.eachBody);
+
+export const deleteNote = action(async (ws, noteId: string) => {
+  await change.deleteNote(ws, noteId);
+  showMessage('Note deleted', { label: 'Undo', run: () => void restoreNote(noteId) });
+});

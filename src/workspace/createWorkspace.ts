@@ -1,0 +1,95 @@
+import PQueue from 'p-queue';
+import type { Database } from '../db/database';
+import { migrate } from '../db/migrations';
+import { ensureDeviceId } from '../db/repositories/deviceRepository';
+import { eachNote } from '../db/repositories/noteRepository';
+import { readRecordsOfKinds } from '../db/repositories/recordRepository';
+import { eachTask, forgetVanishedTasks } from '../db/repositories/taskRepository';
+import type { SkippedRow } from '../db/rows';
+import { titleKey } from '../domain/notes/title';
+import { messageOf } from '../domain/refusal';
+import type { Task } from '../domain/tasks/task';
+import { VANISHED_FOR_MS, widenRankRange } from './cards';
+import { emit, setStatus } from './change';
+import { recordsOf } from './records';
+import type { ResidentKind, Workspace, WorkspaceServices } from './workspace';
+
+function append<T>(lists: Map<string, T[]>, key: string, item: T): void {
+  const list = lists.get(key);
+  if (list) list.push(item);
+  else lists.set(key, [item]);
+}
+
+async function load(ws: Workspace, db: Database): Promise<Database> {
+  const skippedRows: SkippedRow[] = [];
+  const onSkip = (row: SkippedRow) => skippedRows.push(row);
+  await migrate(db);
+  ws.deviceId = await ensureDeviceId(db, ws.makeId);
+  await forgetVanishedTasks(db, ws.now() - VANISHED_FOR_MS);
+
+  const kinds = Object.keys(ws.records) as ResidentKind[];
+  for (const { kind, key, value } of await readRecordsOfKinds(db, kinds, onSkip)) {
+    if (kind !== 'card') recordsOf(ws, kind).set(key, value);
+  }
+
+  const idsByTitle = new Map<string, string[]>();
+  await eachNote(db, onSkip, (note) => {
+    if (note.presence === 'present') append(idsByTitle, titleKey(note.title), note.id);
+    ws.notes.set(note.id, note);
+  });
+  for (const [key, ids] of idsByTitle) ws.titles.set(key, ids.sort());
+
+  const tasksByNote = new Map<string, Task[]>();
+  await eachTask(db, onSkip, ({ task, vanishedAt }) => {
+    widenRankRange(ws, task.card);
+    if (vanishedAt !== null) ws.vanished.set(task.cardKey, { task, at: vanishedAt });
+    else if (ws.notes.has(task.noteId)) append(tasksByNote, task.noteId, task);
+  });
+  for (const [noteId, tasks] of tasksByNote) {
+    tasks.sort((a, b) => a.lineIndex - b.lineIndex);
+    for (const task of tasks) ws.tasks.set(task.id, task);
+    ws.taskIdsByNote.set(
+      noteId,
+      tasks.map((task) => task.id),
+    );
+  }
+
+  ws.status = { ...ws.status, loaded: true, skippedRows };
+  emit(ws, { loaded: true });
+  return db;
+}
+
+/** Returns at once and loads in the background. Work that is asked for meanwhile waits its turn. */
+export function createWorkspace({ openDatabase, now, makeId }: WorkspaceServices): Workspace {
+  const ws: Workspace = {
+    now,
+    makeId,
+    deviceId: '',
+    status: { loaded: false, openError: null, writeError: null, skippedRows: [] },
+    ready: openDatabase().then((db) => load(ws, db)),
+    queue: new PQueue({ concurrency: 1 }),
+    listeners: new Set(),
+    notes: new Map(),
+    titles: new Map(),
+    tasks: new Map(),
+    taskIdsByNote: new Map(),
+    vanished: new Map(),
+    rankRange: { lowest: null, highest: null },
+    records: {
+      stage: new Map(),
+      hidden: new Map(),
+      habit: new Map(),
+      check: new Map(),
+      savedLink: new Map(),
+      attachment: new Map(),
+      entitlement: new Map(),
+      reviewed: new Map(),
+    },
+    drafts: new Map(),
+    autosaves: new Map(),
+    lastSnapshotAt: new Map(),
+    history: { undo: [], redo: [] },
+  };
+  ws.ready.catch((error) => setStatus(ws, { openError: messageOf(error) }));
+  return ws;
+}

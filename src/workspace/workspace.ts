@@ -1,0 +1,83 @@
+import type PQueue from 'p-queue';
+import type { Database } from '../db/database';
+import type { SkippedRow } from '../db/rows';
+import type { Rank } from '../domain/board/rank';
+import type { Note } from '../domain/notes/note';
+import type { RecordKind, RecordValue } from '../domain/records/recordSchema';
+import type { Task } from '../domain/tasks/task';
+import type { UndoStep } from './board/history';
+import type { Change } from './change';
+
+/** Cards live on their tasks; every other kind of record is held in memory as it is. */
+export type ResidentKind = Exclude<RecordKind, 'card'>;
+
+/** A note that is open in an editor. It is touched while `text` differs from `saved`. */
+export interface Draft {
+  text: string;
+  saved: string;
+  /** Why the text could not be saved. It stays here until it can be. */
+  error: string | null;
+  /** Whether anything was typed since the note was opened. */
+  typed: boolean;
+  editors: number;
+}
+
+export interface VanishedTask {
+  task: Task;
+  at: number;
+}
+
+export interface WorkspaceStatus {
+  loaded: boolean;
+  /** Why the workspace could not be opened at all. */
+  openError: string | null;
+  /** Why the last write failed; cleared by the next one that works. */
+  writeError: string | null;
+  skippedRows: readonly SkippedRow[];
+}
+
+export interface WorkspaceServices {
+  openDatabase(): Promise<Database>;
+  now(): number;
+  makeId(): string;
+}
+
+/** Everything but note bodies and versions, held in memory. Only a transaction changes it. */
+export interface Workspace extends Omit<WorkspaceServices, 'openDatabase'> {
+  /** Set once the workspace has loaded. */
+  deviceId: string;
+  status: WorkspaceStatus;
+  readonly ready: Promise<Database>;
+  readonly queue: PQueue;
+  readonly listeners: Set<(change: Change) => void>;
+
+  /** Deleted and missing notes too; see `presence`. */
+  readonly notes: Map<string, Note>;
+  /** The ids of the present notes that have each title key, lowest first. */
+  readonly titles: Map<string, readonly string[]>;
+  readonly tasks: Map<string, Task>;
+  /** Each note's task ids, in line order. */
+  readonly taskIdsByNote: Map<string, readonly string[]>;
+  /** Tasks whose lines left their notes in the last day, by card key. */
+  readonly vanished: Map<string, VanishedTask>;
+  /** The ends of the range that all cards' ranks lie in, so that top and bottom need no search. */
+  readonly rankRange: { lowest: Rank | null; highest: Rank | null };
+  readonly records: { [K in ResidentKind]: Map<string, RecordValue<K> | null> };
+
+  readonly drafts: Map<string, Draft>;
+  readonly autosaves: Map<string, ReturnType<typeof setTimeout>>;
+  readonly lastSnapshotAt: Map<string, number>;
+  readonly history: { undo: UndoStep[]; redo: UndoStep[] };
+}
+
+/** Runs `job` with the database to itself. The user's own work goes ahead of background jobs. */
+export function enqueue<T>(
+  ws: Workspace,
+  job: (db: Database) => Promise<T>,
+  { background = false } = {},
+): Promise<T> {
+  return ws.queue.add(async () => job(await ws.ready), {
+    priority: background ? 0 : 1,
+    throwOnTimeout: true,
+  });
+}
