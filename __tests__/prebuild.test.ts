@@ -1,0 +1,166 @@
+import { execFileSync } from 'node:child_process';
+import * as fs from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { AndroidConfig } from 'expo/config-plugins';
+import { devDependencies } from '../package.json';
+import { LINK_SCHEME } from '../src/domain/shortcuts/shortcut';
+
+const root = join(__dirname, '..');
+const copy = fs.mkdtempSync(join(tmpdir(), 'prebuild-'));
+const read = (path) => fs.readFileSync(join(copy, path), 'utf8');
+const has = (...path) => fs.existsSync(join(copy, ...path));
+const keysOf = (plist) =>
+  [...read(plist).matchAll(/^ {4}<key>(.*)<\/key>/gm)].map(([, key]) => key);
+const names = (elements) => elements.map(({ $ }) => $['android:name']);
+const run = (program, ...args) =>
+  execFileSync(process.execPath, [join(root, 'node_modules/expo/bin', program), ...args], {
+    cwd: copy,
+    env: {
+      ...process.env,
+      CI: '1',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      APP_ID: 'org.example.notes',
+    },
+    stdio: 'pipe',
+  }).toString();
+
+const INFO = 'ios/NotesHabitTracker/Info.plist';
+const ENTITLEMENTS = 'ios/NotesHabitTracker/NotesHabitTracker.entitlements';
+const MAIN = 'android/app/src/main';
+const JAVA = `${MAIN}/java/org/example/notes`;
+let manifest;
+
+beforeAll(async () => {
+  for (const name of ['app.config.ts', 'package.json', 'assets', 'plugins', 'modules']) {
+    fs.cpSync(join(root, name), join(copy, name), { recursive: true });
+  }
+  fs.symlinkSync(join(root, 'node_modules'), join(copy, 'node_modules'), 'junction');
+  run(
+    'cli',
+    'prebuild',
+    '--no-install',
+    '--template',
+    join(root, 'node_modules/expo/template.tgz'),
+  );
+  ({ manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(
+    join(copy, MAIN, 'AndroidManifest.xml'),
+  ));
+}, 240_000);
+
+afterAll(() => fs.rmSync(copy, { recursive: true, force: true }));
+
+// Expo makes no iOS project on Windows.
+(process.platform === 'win32' ? describe.skip : describe)('the iOS project', () => {
+  it('is entitled to iCloud Drive and the widget’s group, and to nothing else', () => {
+    expect(keysOf(ENTITLEMENTS)).toEqual([
+      'com.apple.developer.icloud-container-environment',
+      'com.apple.developer.icloud-container-identifiers',
+      'com.apple.developer.icloud-services',
+      'com.apple.developer.ubiquity-container-identifiers',
+      'com.apple.security.application-groups',
+    ]);
+    expect(read(ENTITLEMENTS)).toContain('<string>iCloud.org.example.notes</string>');
+    expect(read(INFO)).toMatch(/ContainerName<\/key>\s*<string>Notes Habit Tracker</);
+  });
+
+  it('asks for the microphone alone, and says why', () => {
+    expect(keysOf(INFO).filter((key) => /Usage|Background|LiveActivit/.test(key))).toEqual([
+      'NSMicrophoneUsageDescription',
+    ]);
+    expect(read(INFO)).toContain('Records the voice notes');
+  });
+
+  it('answers its links, and may look for the assistants', () => {
+    expect(read(INFO)).toMatch(
+      new RegExp(`CFBundleURLSchemes</key>\\s*<array>\\s*<string>${LINK_SCHEME}<`),
+    );
+    expect(read(INFO)).toMatch(
+      /QueriesSchemes<\/key>\s*<array>\s*<string>claude<.*\s*<string>chatgpt<.*\s*<string>googlegemini</,
+    );
+  });
+
+  it('has the widget', () => {
+    expect(read('ios/ExpoWidgetsTarget/index.swift')).toContain('TodayWidget()');
+    expect(read('ios/NotesHabitTracker.xcodeproj/project.pbxproj')).toContain(
+      'org.example.notes.widgets',
+    );
+  });
+});
+
+describe('the Android project', () => {
+  it('asks for no permission that is not used, counting those of its libraries', () => {
+    const modules = Object.keys(devDependencies).map(
+      (name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`,
+    );
+    const libraries = modules
+      .filter((path) => has(path))
+      .map(read)
+      .join();
+    const asked = new Set([
+      ...names(manifest['uses-permission']),
+      ...[...libraries.matchAll(/uses-permission\s+android:name="(.+?)"/g)].map(([, name]) => name),
+    ]);
+    names(manifest['uses-permission'].filter(({ $ }) => $['tools:node'] === 'remove')).forEach(
+      (name) => asked.delete(name),
+    );
+    expect([...asked].map((name) => name.replace('android.permission.', '')).sort()).toEqual([
+      'ACCESS_NETWORK_STATE',
+      'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
+      'RECORD_AUDIO',
+      'VIBRATE',
+    ]);
+  });
+
+  it('answers its links once each, and may look for the assistants', () => {
+    expect(AndroidConfig.Scheme.getSchemesFromManifest({ manifest })).toEqual([LINK_SCHEME]);
+    expect(read(`${JAVA}/MainActivity.kt`)).toMatch(/intent\.data = null[^]*super\.onCreate/);
+    expect(names(manifest.queries[0].package)).toEqual([
+      'com.anthropic.claude',
+      'com.openai.chatgpt',
+      'com.google.android.apps.bard',
+    ]);
+  });
+
+  it('has the widget, with its midnight alarm and a picture that only the home screen may read', () => {
+    const [{ receiver, provider }] = manifest.application;
+    expect(names(receiver)).toEqual(['.widget.TodayWidget']);
+    expect(read(`${JAVA}/widget/TodayWidget.java`)).toMatch(
+      /^package org\.example\.notes\.widget;[^]*setWindow/,
+    );
+    expect(provider.map(({ $ }) => [$['android:name'], $['tools:node']])).toEqual([
+      ['com.reactnativeandroidwidget.RNWidgetImageProvider', 'remove'],
+      ['org.example.notes.widget.HomeScreenImageProvider', undefined],
+    ]);
+    expect(has(JAVA, 'widget/HomeScreenImageProvider.java')).toBe(true);
+  });
+
+  it('backs up the notes folder and not the database', () => {
+    for (const rules of ['android:fullBackupContent', 'android:dataExtractionRules']) {
+      const xml = read(`${MAIN}/res/${manifest.application[0].$[rules].slice(1)}.xml`);
+      expect(new Set(xml.match(/<include .*?>/g))).toEqual(
+        new Set(['<include domain="file" path="Notes" />']),
+      );
+    }
+  });
+});
+
+it.each([
+  ['ios', ['store-billing']],
+  ['android', ['store-billing', 'document-tree']],
+])('autolinking for %s finds every native package and the local modules', (platform, local) => {
+  const ask = (command) =>
+    JSON.parse(run('autolinking', command, '--platform', platform, '--json'));
+  const linked = [
+    ...ask('resolve').modules.map(({ packageName }) => packageName),
+    ...Object.keys(ask('react-native-config').dependencies),
+  ];
+  const native = Object.keys(devDependencies).filter((name) => has('node_modules', name, platform));
+  const tools = ['jest-expo', 'react-native'];
+  expect(native.length).toBeGreaterThan(15);
+  expect(
+    [...native, ...local].filter((name) => !linked.includes(name) && !tools.includes(name)),
+  ).toEqual([]);
+});

@@ -1,0 +1,82 @@
+// expo-file-system over a temporary folder, as strict about missing parents as the real one.
+import * as fs from 'node:fs';
+import { tmpdir } from 'node:os';
+import { basename, dirname, join } from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+
+// The space and the percent sign catch a path that is taken for a URI, or the reverse.
+export const deviceRoot = fs.mkdtempSync(join(tmpdir(), 'phone 100% '));
+afterAll(() => fs.rmSync(deviceRoot, { recursive: true, force: true }));
+
+export const disk = { isFull: false };
+
+class Item {
+  path: string;
+  constructor(first, ...rest) {
+    this.path = join(first.path ?? fileURLToPath(first), ...rest);
+  }
+  get uri() {
+    return pathToFileURL(this.path).href;
+  }
+  get name() {
+    return basename(this.path);
+  }
+  get parentDirectory() {
+    return new Directory({ path: dirname(this.path) });
+  }
+}
+
+export class Directory extends Item {
+  static pickDirectoryAsync = jest.fn();
+  create({ intermediates = false, idempotent = false } = {}) {
+    if (!(idempotent && fs.existsSync(this.path)))
+      fs.mkdirSync(this.path, { recursive: intermediates });
+  }
+  list() {
+    return fs
+      .readdirSync(this.path, { withFileTypes: true })
+      .map((item) => new (item.isDirectory() ? Directory : File)(this, item.name));
+  }
+}
+
+export class File extends Item {
+  get exists() {
+    return fs.statSync(this.path, { throwIfNoEntry: false })?.isFile() ?? false;
+  }
+  get size() {
+    return fs.statSync(this.path).size;
+  }
+  get lastModified() {
+    return fs.statSync(this.path).mtimeMs;
+  }
+  async bytes() {
+    return new Uint8Array(fs.readFileSync(this.path));
+  }
+  write(bytes) {
+    fs.writeFileSync(this.path, disk.isFull ? bytes.slice(0, 1) : bytes);
+    if (disk.isFull) throw new Error('No space left on device');
+  }
+  async move(to, { overwrite = false } = {}) {
+    if (to.exists && !overwrite) throw new Error('The destination exists');
+    fs.renameSync(this.path, to.path);
+  }
+  delete() {
+    fs.unlinkSync(this.path);
+  }
+}
+
+export const Paths = {
+  document: new Directory({ path: deviceRoot }, 'documents'),
+  cache: new Directory({ path: deviceRoot }, 'cache'),
+  get availableDiskSpace() {
+    return disk.isFull ? 4096 : 1e10;
+  },
+};
+
+export function wipeDevice() {
+  disk.isFull = false;
+  fs.rmSync(deviceRoot, { recursive: true, force: true });
+  Paths.document.create({ intermediates: true });
+  Paths.cache.create();
+}
+wipeDevice();

@@ -1,0 +1,2 @@
+export const nativeError = (code: string, message = code) =>
+  Object.assign(new Error(message), { code });
