@@ -1,10 +1,12 @@
 import { Hono } from 'hono';
 import { secureHeaders } from 'hono/secure-headers';
 import * as z from 'zod/mini';
+import { ASSISTANT_IDS } from '../../src/domain/handOff/assistants';
 import { messageOf } from '../../src/domain/refusal';
 import type { Failure } from '../../src/platform/host/protocol';
 import { type Folder, FolderError } from '../../src/sync/folder';
 import { type ServedFolder, switchFolder } from '../servedFolder';
+import { runInTerminal } from '../terminal/runInTerminal';
 import { folderRoutes } from './folderRoutes';
 import { guard } from './guard';
 import { pageRoutes } from './pageRoutes';
@@ -21,6 +23,7 @@ export interface AppOptions {
 }
 
 const choiceSchema = z.object({ path: z.string(), bring: z.boolean() });
+const handOffSchema = z.object({ assistant: z.enum(ASSISTANT_IDS), prompt: z.string() });
 
 const LOCAL = ["'self'", 'data:', 'blob:'];
 const headers = secureHeaders({
@@ -70,6 +73,10 @@ export function createApp(options: AppOptions) {
       served = await switchFolder(served, path, bring);
       await options.onSwitch(served);
       return c.json(config());
+    })
+    .post('/terminal', async (c) => {
+      const { assistant, prompt } = handOffSchema.parse(await c.req.json());
+      return c.json(await runInTerminal(assistant, prompt));
     });
 
   return new Hono()

@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { messageOf } from '../../domain/refusal';
+import { host } from '../../platform/host';
+import { copyText } from '../../platform/share';
+import { showMessage } from '../../store/messages';
+import { radius, space } from '../../theme/metrics';
+import { useColours } from '../../theme/useColours';
+import { Button } from '../Button';
+import { CardSurface } from '../CardSurface';
+import { SectionLabel } from '../SectionLabel';
+
+/** The config that lets Claude Desktop read the notes. Phones show nothing. */
+export function ClaudeDesktopSetting() {
+  const colours = useColours();
+  if (!host.mcpCommand) return null;
+  const { mcpCommand } = host;
+  const config = () =>
+    JSON.stringify({ mcpServers: { 'notes-habit-tracker': mcpCommand() } }, null, 2);
+
+  const copy = () =>
+    copyText(config()).then(
+      () => showMessage('Config copied'),
+      (error) => showMessage(messageOf(error)),
+    );
+
+  return (
+    <View style={styles.section}>
+      <SectionLabel>Claude Desktop</SectionLabel>
+      <CardSurface padded>
+        <Text variant="bodyMedium">
+          Claude Desktop can read your notes and tasks, even while this app is closed. It cannot
+          change them. In Claude, open Settings, Developer, Edit Config, add this, and restart
+          Claude.
+        </Text>
+        <Text selectable style={[styles.config, { backgroundColor: colours.surfaceVariant }]}>
+          {config()}
+        </Text>
+        <Button label="Copy config" kind="tonal" icon="content-copy" onPress={copy} style={styles.copy} />
+      </CardSurface>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: space.sm },
+  config: { fontFamily: 'monospace', fontSize: 12, padding: space.md, borderRadius: radius.sm },
+  copy: { alignSelf: 'flex-start' },
+});

@@ -1,0 +1,4 @@
+import type { Terminal } from './terminal';
+
+/** Phones have none. */
+export const terminal: Terminal | null = null;
