@@ -28,4 +28,13 @@ const program = new Command(name)
     await start(fileURLToPath(import.meta.url), options);
   });
 
+program
+  .command('mcp')
+  .description('let Claude Desktop read the notes, as a read-only MCP server on stdio')
+  .option('--folder <dir>', 'the notes folder (default: the one that the app opens)', toFolder)
+  .action(async (_, command: Command) => {
+    const { serveMcp } = await import('./mcp/serve');
+    serveMcp(command.optsWithGlobals<StartOptions>().folder);
+  });
+
 program.parseAsync().catch((error) => program.error(`error: ${messageOf(error)}`));
