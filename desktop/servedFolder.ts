@@ -28,7 +28,7 @@ export function usualFolder(): string {
 export const makeUsual = (folder: Folder) => remember(CHOSEN_FOLDER, folder.label);
 
 export async function serveFolder(path: string): Promise<ServedFolder> {
-  const folder = diskFolder(prepareFolder(path));
+  const folder = diskFolder(prepareFolder(path), { tidy: true });
   return { folder, workspaceId: await lastingToken(workspaceFile(folder)) };
 }
 

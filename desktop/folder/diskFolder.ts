@@ -39,9 +39,10 @@ async function readWhole(place: string, path: string): Promise<Uint8Array> {
 
 /**
  * The folder at `root`, which must be a real path. Each check and the change that it guards are
- * made synchronously, so that no other request comes between them.
+ * made synchronously, so that no other request comes between them. With `tidy`, a listing also
+ * removes the scratch files of writes that were killed.
  */
-export function diskFolder(root: string): Folder {
+export function diskFolder(root: string, { tidy = false } = {}): Folder {
   const reads = new PQueue({ concurrency: 16 });
 
   async function attempt<T>(verb: string, path: string, work: () => Promise<T>): Promise<T> {
@@ -66,7 +67,7 @@ export function diskFolder(root: string): Folder {
     id: createHash('sha256').update(root).digest('hex').slice(0, 16),
     label: root,
 
-    list: () => attempt('list', root, () => listEntries(root)),
+    list: () => attempt('list', root, () => listEntries(root, tidy)),
 
     stat: (paths) =>
       attempt('list', root, async () => {

@@ -35,7 +35,7 @@ export async function findEntry(root: string, path: string): Promise<FolderEntry
   return null;
 }
 
-export async function listEntries(root: string): Promise<FolderEntry[]> {
+export async function listEntries(root: string, tidy: boolean): Promise<FolderEntry[]> {
   const entries: FolderEntry[] = [];
 
   async function visit(path: string, name: string) {
@@ -44,7 +44,7 @@ export async function listEntries(root: string): Promise<FolderEntry[]> {
       if (!isForeignFolder(name)) await walk(`${path}/`);
     } else if (isScratchName(name)) {
       // Left by a write that was killed.
-      if (Date.now() - stats.mtimeMs > SCRATCH_LIFE_MS) await rm(join(root, path));
+      if (tidy && Date.now() - stats.mtimeMs > SCRATCH_LIFE_MS) await rm(join(root, path));
     } else if (isListed(stats)) entries.push(entryOf(path, stats));
   }
 

@@ -29,6 +29,8 @@ export function watchFolder(root: string, listener: (paths: readonly string[] | 
   }
 
   const watcher = new Watchpack({
+    // So that the MCP server ends when its client hangs up.
+    persistent: false,
     ignored: (place) =>
       isScratchName(basename(place)) ||
       (place.startsWith(root) && namesOf(place).slice(0, -1).some(isForeignFolder)),
