@@ -3,8 +3,12 @@ import { StyleSheet } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorFallback } from './src/components/ErrorFallback';
 import { GestureHandlerRootView, KeyboardProvider } from './src/components/input';
+import { MessageHost } from './src/components/overlay/MessageHost';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { startPro } from './src/store/proStore';
 import { ThemeProvider } from './src/theme/ThemeProvider';
+
+void startPro();
 
 export function App() {
   return (
@@ -14,6 +18,7 @@ export function App() {
           <ThemeProvider>
             <ErrorBoundary FallbackComponent={ErrorFallback}>
               <RootNavigator />
+              <MessageHost />
             </ErrorBoundary>
           </ThemeProvider>
         </KeyboardProvider>

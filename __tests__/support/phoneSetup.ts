@@ -14,3 +14,6 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-sqlite', () => ({
+  openDatabaseAsync: require('./sqlJsDatabase').openSqlJsDatabase,
+}));

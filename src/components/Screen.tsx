@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../hooks/useLayout';
 import { CONTENT_WIDTH, space } from '../theme/metrics';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { StatusBanner } from './StatusBanner';
 
 interface Props extends ScreenHeaderProps {
   /** Pads the content and scrolls it. Leave it off when the content brings its own list. */
@@ -21,6 +22,7 @@ export function Screen({ scroll, wide, children, ...header }: Props) {
   return (
     <View style={[styles.fill, { paddingBottom: aboveTabBar ? 0 : insets.bottom }]}>
       <ScreenHeader {...header} />
+      <StatusBanner />
       {scroll ? (
         <KeyboardAwareScrollView bottomOffset={space.xxl} keyboardShouldPersistTaps="handled">
           <View style={[styles.padded, column]}>{children}</View>

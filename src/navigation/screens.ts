@@ -6,7 +6,35 @@ import type { StackRoutes, TabName } from './routes';
 type AnyScreen = ComponentType<never>;
 
 export const tabScreens: Partial<Record<TabName, AnyScreen>> = {
+  Habits: lazyScreen(async () => (await import('../screens/habits/HabitsScreen')).HabitsScreen),
   More: lazyScreen(async () => (await import('../screens/more/MoreScreen')).MoreScreen),
 };
 
-export const stackScreens: { name: keyof StackRoutes; title: string; component: AnyScreen }[] = [];
+export const stackScreens: { name: keyof StackRoutes; title: string; component: AnyScreen }[] = [
+  {
+    name: 'Habit',
+    title: 'Habit',
+    component: lazyScreen(async () => (await import('../screens/habits/HabitScreen')).HabitScreen),
+  },
+  {
+    name: 'SavedLinks',
+    title: 'Saved links',
+    component: lazyScreen(
+      async () => (await import('../screens/more/SavedLinksScreen')).SavedLinksScreen,
+    ),
+  },
+  {
+    name: 'Paywall',
+    title: 'Pro',
+    component: lazyScreen(
+      async () => (await import('../screens/more/PaywallScreen')).PaywallScreen,
+    ),
+  },
+  {
+    name: 'Settings',
+    title: 'Settings',
+    component: lazyScreen(
+      async () => (await import('../screens/more/SettingsScreen')).SettingsScreen,
+    ),
+  },
+];

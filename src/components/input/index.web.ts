@@ -3,5 +3,6 @@ export { Fragment as KeyboardProvider } from 'react';
 export {
   View as GestureHandlerRootView,
   View as KeyboardAvoidingView,
+  View as KeyboardStickyView,
   ScrollView as KeyboardAwareScrollView,
 } from 'react-native';

@@ -6,7 +6,3 @@ export type IsChecked = (day: Day) => boolean;
 export function checkKey(habitId: string, day: Day): string {
   return `${habitId}/${day}`;
 }
-
-export function habitIdOf(key: string): string {
-  return key.slice(0, key.lastIndexOf('/'));
-}

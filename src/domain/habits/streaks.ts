@@ -45,3 +45,7 @@ export function longestStreak(habit: Scheduled, isChecked: IsChecked, today: Day
   });
   return longest;
 }
+
+export function describeStreak(days: number): string {
+  return days === 1 ? '1 day' : `${days} days`;
+}

@@ -1,5 +1,54 @@
+import { CardSurface } from '../../components/CardSurface';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { ProBadge } from '../../components/pro/ProBadge';
 import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { useProGate } from '../../hooks/useProGate';
+import { navigate } from '../../navigation/navigationRef';
+
+const onward = <Icon name="chevron-right" />;
 
 export function MoreScreen() {
-  return <Screen title="More" scroll />;
+  const { isPro, requirePro } = useProGate();
+  return (
+    <Screen scroll title="More">
+      <Section title="Workspace">
+        <CardSurface>
+          <ListRow
+            icon="graph-outline"
+            title="Graph"
+            detail="How your notes link to each other"
+            trailing={isPro ? onward : <ProBadge />}
+            onPress={() => requirePro('graph', () => navigate('Graph'))}
+          />
+          <ListRow
+            icon="bookmark-outline"
+            title="Saved links"
+            detail="Web pages to come back to"
+            trailing={onward}
+            onPress={() => navigate('SavedLinks')}
+          />
+        </CardSurface>
+      </Section>
+      <Section title="App">
+        <CardSurface>
+          <ListRow
+            icon="star-outline"
+            title="Pro"
+            detail={isPro ? 'Pro active' : 'Hand-off, export, graph, history and fonts'}
+            trailing={onward}
+            onPress={() => navigate('Paywall')}
+          />
+          <ListRow
+            icon="cog-outline"
+            title="Settings"
+            detail="Sync and default font"
+            trailing={onward}
+            onPress={() => navigate('Settings')}
+          />
+        </CardSurface>
+      </Section>
+    </Screen>
+  );
 }

@@ -1,0 +1,73 @@
+import { memo, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { weekdayOf, type Day } from '../../domain/dates/day';
+import type { Habit } from '../../domain/habits/habitSchema';
+import { describeWeekdays, weekdaysOn } from '../../domain/habits/schedule';
+import { currentStreak, describeStreak } from '../../domain/habits/streaks';
+import { navigate } from '../../navigation/navigationRef';
+import { haptics } from '../../platform/haptics';
+import { setHabitCheck, useHabitChecks } from '../../store/habitsStore';
+import { radius, space } from '../../theme/metrics';
+import { useColours } from '../../theme/useColours';
+import { CardSurface } from '../CardSurface';
+import { Icon } from '../Icon';
+import { TickBox } from '../TickBox';
+import { Touchable } from '../Touchable';
+
+export const HabitRow = memo(function HabitRow({ habit, today }: { habit: Habit; today: Day }) {
+  const colours = useColours();
+  const isChecked = useHabitChecks(habit.id);
+  const streak = useMemo(() => currentStreak(habit, isChecked, today), [habit, isChecked, today]);
+  const weekdays = weekdaysOn(habit, today);
+  const rest = weekdays.includes(weekdayOf(today)) ? '' : ' · Not today';
+  const checked = isChecked(today);
+  const streakColour = checked && streak > 0 ? colours.primary : colours.onSurfaceVariant;
+
+  return (
+    <CardSurface testID="habit-row" style={styles.row}>
+      <TickBox
+        checked={checked}
+        label={habit.name}
+        onChange={(next) => {
+          haptics.tick();
+          void setHabitCheck(habit.id, today, next);
+        }}
+      />
+      <Touchable
+        aria-label={`${habit.name}, ${streak} day streak`}
+        onPress={() => navigate('Habit', { id: habit.id })}
+        style={styles.body}
+      >
+        <View style={styles.words}>
+          <Text variant="bodyLarge">{habit.name}</Text>
+          <Text variant="bodySmall" style={{ color: colours.onSurfaceVariant }}>
+            {describeWeekdays(weekdays) + rest}
+          </Text>
+        </View>
+        <View style={styles.streak}>
+          <Icon name="fire" size={18} colour={streakColour} />
+          <Text testID="habit-streak" variant="labelLarge" style={{ color: streakColour }}>
+            {describeStreak(streak)}
+          </Text>
+        </View>
+      </Touchable>
+    </CardSurface>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.xs },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.sm,
+    paddingLeft: space.xs,
+    paddingRight: space.md,
+    borderRadius: radius.md,
+  },
+  words: { flex: 1 },
+  streak: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+});

@@ -1,0 +1,73 @@
+import { useEffect, useState } from 'react';
+import { Platform, StyleSheet, Text, View } from 'react-native';
+import { announce } from '../../platform/announce';
+import { dismissMessage, type Message } from '../../store/messages';
+import { FLOATING_SHADOW, radius, space, TOUCH_TARGET } from '../../theme/metrics';
+import { useColours } from '../../theme/useColours';
+import { IconButton } from '../IconButton';
+import { Touchable } from '../Touchable';
+
+const SHOWN_MS = 7000;
+const MS_PER_CHARACTER = 80;
+
+export function Snackbar({ message: { text, action } }: { message: Message }) {
+  const colours = useColours();
+  const [held, setHeld] = useState(false);
+  const hold = { onFocus: () => setHeld(true), onBlur: () => setHeld(false) };
+
+  useEffect(() => {
+    // On the web, the host is a live region.
+    if (Platform.OS !== 'web') announce(text);
+  }, [text]);
+  useEffect(() => {
+    if (held) return;
+    const timer = setTimeout(dismissMessage, Math.max(SHOWN_MS, text.length * MS_PER_CHARACTER));
+    return () => clearTimeout(timer);
+  }, [held, text]);
+
+  const act = () => {
+    dismissMessage();
+    action?.run();
+  };
+  return (
+    <View testID="snackbar" style={[styles.bar, { backgroundColor: colours.inverseSurface }]}>
+      <Text numberOfLines={5} style={[styles.text, { color: colours.inverseOnSurface }]}>
+        {text}
+      </Text>
+      {action && (
+        <Touchable {...hold} onPress={act} style={styles.action}>
+          <Text style={[styles.label, { color: colours.inversePrimary }]}>{action.label}</Text>
+        </Touchable>
+      )}
+      <IconButton
+        {...hold}
+        icon="close"
+        label="Dismiss"
+        size={18}
+        colour={colours.inverseOnSurface}
+        onPress={dismissMessage}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    width: '100%',
+    maxWidth: 480,
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: 2,
+    paddingLeft: space.lg,
+    borderRadius: radius.md,
+    boxShadow: FLOATING_SHADOW,
+  },
+  text: { flex: 1, fontSize: 14, paddingVertical: space.sm },
+  action: {
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    borderRadius: radius.sm,
+  },
+  label: { fontSize: 14, fontWeight: '700' },
+});

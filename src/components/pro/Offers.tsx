@@ -1,0 +1,71 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { Billing, Offer } from '../../platform/billing/billing';
+import { buyPro, restorePro } from '../../store/proStore';
+import { space } from '../../theme/metrics';
+import { useColours } from '../../theme/useColours';
+import { Button } from '../Button';
+import { FieldError } from '../FieldError';
+import { Hint } from '../Hint';
+import { OfferCard } from './OfferCard';
+import { useStoreCall } from './useStoreCall';
+
+const NOTICES = {
+  purchased: undefined,
+  pending: 'The purchase is waiting for approval. Pro unlocks once the store confirms it.',
+  cancelled: 'The purchase was cancelled. You were not charged.',
+};
+
+export function Offers({ billing }: { billing: Billing }) {
+  const { primary } = useColours();
+  const [offers, setOffers] = useState<Offer[]>([]);
+  const { waiting, notice, error, call, cancel } = useStoreCall();
+
+  const load = () => call(() => billing.getOffers().then(setOffers));
+  const buy = ({ id }: Offer) => call(async () => NOTICES[await buyPro(billing, id)]);
+  const restore = () =>
+    call(async () =>
+      (await restorePro(billing)) ? undefined : 'The store has no purchase to restore.',
+    );
+
+  const onShown = useEffectEvent(load);
+  useEffect(() => void onShown(), []);
+
+  return (
+    <View style={styles.offers}>
+      <View style={styles.cards}>
+        {offers.map((offer) => (
+          <OfferCard key={offer.id} offer={offer} disabled={waiting} onBuy={() => buy(offer)} />
+        ))}
+      </View>
+      <FieldError message={error} />
+      {notice && <Hint role="alert">{notice}</Hint>}
+      <View style={styles.actions}>
+        {waiting ? (
+          <>
+            <ActivityIndicator aria-label="Waiting for the store" color={primary} />
+            <Hint aria-hidden>Waiting for the store…</Hint>
+            <Button label="Cancel" onPress={cancel} />
+          </>
+        ) : (
+          <>
+            {offers.length === 0 && <Button kind="filled" label="Try again" onPress={load} />}
+            <Button label="Restore purchases" onPress={restore} />
+          </>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  offers: { gap: space.md },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+  },
+});

@@ -1,0 +1,4 @@
+import type { Billing } from './billing';
+import { storeBilling } from './storeBilling';
+
+export const realStore: Billing | null = storeBilling;

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { CardSurface } from '../../components/CardSurface';
+import { EmptyState } from '../../components/EmptyState';
+import { CheckCalendar } from '../../components/habits/CheckCalendar';
+import { HabitDialog } from '../../components/habits/HabitDialog';
+import { StreakFigures } from '../../components/habits/StreakFigures';
+import { TrendChart } from '../../components/habits/TrendChart';
+import { Hint } from '../../components/Hint';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { CHECK_WINDOW_DAYS, describeWeekdays, weekdaysOn } from '../../domain/habits/schedule';
+import { currentStreak, longestStreak } from '../../domain/habits/streaks';
+import { CHART_WEEKS, weeklyRates } from '../../domain/habits/weeklyRates';
+import { useToday } from '../../hooks/useToday';
+import type { ScreenProps } from '../../navigation/routes';
+import { setHabitArchived, useHabit, useHabitChecks } from '../../store/habitsStore';
+import { space } from '../../theme/metrics';
+
+export function HabitScreen({ route }: ScreenProps<'Habit'>) {
+  const { id } = route.params;
+  const today = useToday();
+  const habit = useHabit(id);
+  const isChecked = useHabitChecks(id);
+  const [editing, setEditing] = useState(false);
+
+  if (!habit) {
+    return (
+      <Screen back title="Habit">
+        <EmptyState icon="repeat" message="There is no such habit in this workspace." />
+      </Screen>
+    );
+  }
+  const edit = (
+    <IconButton icon="pencil-outline" label="Edit habit" onPress={() => setEditing(true)} />
+  );
+  return (
+    <Screen back scroll title={habit.name} actions={edit}>
+      <Section title={habit.archived ? 'Archived' : describeWeekdays(weekdaysOn(habit, today))}>
+        <StreakFigures
+          current={currentStreak(habit, isChecked, today)}
+          longest={longestStreak(habit, isChecked, today)}
+        />
+      </Section>
+      <Section title={`Last ${CHART_WEEKS} weeks`}>
+        <CardSurface padded>
+          <TrendChart weeks={weeklyRates(habit, isChecked, today)} />
+        </CardSurface>
+      </Section>
+      <Section title="History">
+        <CardSurface style={styles.calendar}>
+          <CheckCalendar habit={habit} today={today} />
+        </CardSurface>
+        {!habit.archived && (
+          <Hint>You can change today and the {CHECK_WINDOW_DAYS} days before it.</Hint>
+        )}
+      </Section>
+      <Button
+        kind="tonal"
+        icon={habit.archived ? 'archive-arrow-up-outline' : 'archive-outline'}
+        label={habit.archived ? 'Track again' : 'Archive'}
+        onPress={() => setHabitArchived(id, !habit.archived)}
+        style={styles.archive}
+      />
+      {editing && <HabitDialog habit={habit} onClose={() => setEditing(false)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  calendar: { padding: space.xs },
+  archive: { alignSelf: 'flex-start' },
+});

@@ -1,0 +1,75 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Banner } from '../../components/Banner';
+import { CardSurface } from '../../components/CardSurface';
+import { Hint } from '../../components/Hint';
+import { FeatureList } from '../../components/pro/FeatureList';
+import { Offers } from '../../components/pro/Offers';
+import { SandboxControls } from '../../components/pro/SandboxControls';
+import { Screen } from '../../components/Screen';
+import type { Entitlement } from '../../domain/pro/entitlementSchema';
+import { useScreenActive } from '../../hooks/useScreenActive';
+import { goBack } from '../../navigation/navigationRef';
+import type { ScreenProps } from '../../navigation/routes';
+import { showMessage } from '../../store/messages';
+import { runOnceUnlocked, useProStore } from '../../store/proStore';
+import { space } from '../../theme/metrics';
+
+function describePlan({ kind, expiresAt }: Entitlement): string {
+  if (kind === 'lifetime') return 'Lifetime purchase. Thank you.';
+  const plan = kind === 'trial' ? 'Free trial' : 'Yearly plan';
+  if (expiresAt === null) return `${plan}.`;
+  return `${plan}, until ${new Date(expiresAt).toLocaleDateString(undefined, { dateStyle: 'long' })}.`;
+}
+
+export function PaywallScreen({ route }: ScreenProps<'Paywall'>) {
+  const { known, isPro, entitlement, billing, sandbox, onUnlocked } = useProStore();
+  const active = useScreenActive();
+
+  useEffect(() => () => runOnceUnlocked(null), []);
+  useEffect(() => {
+    if (!isPro || !onUnlocked || !active) return;
+    runOnceUnlocked(null);
+    goBack();
+    showMessage('Pro active');
+    // Once the screen that asked is in front again.
+    setTimeout(onUnlocked);
+  }, [isPro, onUnlocked, active]);
+
+  return (
+    <Screen back scroll title="Pro">
+      <View style={styles.intro}>
+        <Text variant="headlineSmall" aria-live="polite" style={styles.headline}>
+          {isPro ? 'Pro active' : 'Do more with your notes'}
+        </Text>
+        <Hint>
+          {isPro
+            ? describePlan(entitlement)
+            : 'Notes, tasks, habits and the whole board stay free.'}
+        </Hint>
+      </View>
+      <FeatureList wanted={route.params?.feature} />
+      {sandbox && (
+        <Banner tone="warning" icon="flask-outline" message="Sandbox store: no money is charged." />
+      )}
+      {billing && !isPro && <Offers billing={billing} />}
+      {known && !billing && (
+        <CardSurface padded>
+          <Text variant="titleMedium">Pro comes from your phone</Text>
+          <Hint>
+            Buy or restore it in the phone app: yearly with a 7-day free trial, or once for a
+            lifetime. This computer follows when both use the same notes folder. After a renewal,
+            open the phone app once.
+          </Hint>
+        </CardSurface>
+      )}
+      {sandbox && <SandboxControls sandbox={sandbox} owned={isPro} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { gap: space.xs },
+  headline: { fontWeight: '700' },
+});

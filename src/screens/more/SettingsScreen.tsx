@@ -1,0 +1,16 @@
+import { Hint } from '../../components/Hint';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+
+export function SettingsScreen() {
+  return (
+    <Screen back scroll title="Settings">
+      <Section title="Privacy">
+        <Hint>
+          There is no account, and the app collects no data. Your notes are on this device and in
+          your own notes folder.
+        </Hint>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import { dayOf, type Day } from '../domain/dates/day';
+import { checkKey } from '../domain/habits/checks';
+import type { HabitForm } from '../domain/habits/habitFormSchema';
+import type { HabitFields } from '../domain/habits/habitSchema';
+import {
+  canChangeCheck,
+  CHECK_WINDOW_DAYS,
+  reschedule,
+  startedOn,
+} from '../domain/habits/schedule';
+import { parseOrRefuse } from '../domain/parseOrRefuse';
+import { Refusal } from '../domain/refusal';
+import { putRecord } from './records';
+import { transact } from './transact';
+import type { Workspace } from './workspace';
+
+function habitOf(ws: Workspace, id: string): HabitFields {
+  const habit = ws.records.habit.get(id);
+  if (!habit) throw new Refusal('That habit no longer exists.');
+  return habit;
+}
+
+/** Makes a habit, or with an id changes one. Resolves with its id. */
+export async function saveHabit(ws: Workspace, form: HabitForm, id?: string): Promise<string> {
+  // Loaded on demand, which keeps Zod out of the opening screen.
+  const { habitFormSchema } = await import('../domain/habits/habitFormSchema');
+  const { name, weekdays } = parseOrRefuse(habitFormSchema, form);
+  return transact(ws, [], (tx) => {
+    const today = dayOf(tx.now);
+    const habit = id ? habitOf(ws, id) : { createdAt: today, archived: false, schedules: [] };
+    const key = id ?? ws.makeId();
+    putRecord(tx, 'habit', key, { ...habit, name, schedules: reschedule(habit, weekdays, today) });
+    return key;
+  });
+}
+
+export function setHabitArchived(ws: Workspace, id: string, archived: boolean): Promise<void> {
+  return transact(ws, [], (tx) => putRecord(tx, 'habit', id, { ...habitOf(ws, id), archived }));
+}
+
+export function setHabitCheck(ws: Workspace, id: string, day: Day, checked: boolean) {
+  return transact(ws, [], (tx) => {
+    const habit = habitOf(ws, id);
+    if (!canChangeCheck(day, dayOf(tx.now))) {
+      throw new Refusal(`Only today and the ${CHECK_WINDOW_DAYS} days before it can be changed.`);
+    }
+    putRecord(tx, 'check', checkKey(id, day), checked || null);
+    if (checked && day < habit.createdAt) putRecord(tx, 'habit', id, startedOn(habit, day));
+  });
+}
