@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { homedir } from 'node:os';
-import { isAbsolute, join } from 'node:path';
+import { isAbsolute, join, resolve, sep } from 'node:path';
 import { Refusal } from '../src/domain/refusal';
 import type { Folder } from '../src/sync/folder';
 import { forget, lastingToken, recall, remember } from './appData';
@@ -36,6 +36,11 @@ export async function serveFolder(path: string): Promise<ServedFolder> {
 export async function switchFolder(from: ServedFolder, path: string, bring: boolean) {
   if (!isAbsolute(expandHome(path))) {
     throw new Refusal(`Give the folder's full path, such as ${join(homedir(), 'Notes')}.`);
+  }
+  // The outer folder would find every note twice.
+  const [here, there] = [from.folder.label + sep, resolve(expandHome(path)) + sep];
+  if (bring && here !== there && (here.startsWith(there) || there.startsWith(here))) {
+    throw new Refusal('One of these folders is inside the other. Choose a separate one.');
   }
   const next = await serveFolder(path);
   if (next.folder.id === from.folder.id) throw new Refusal('Your notes are in that folder now.');

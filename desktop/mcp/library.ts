@@ -30,7 +30,10 @@ export function openLibrary(folder: Folder) {
   const tasksOf = memoize(placeTasks);
 
   const queue = new PQueue({ concurrency: 1 });
-  const inTurn = <T>(work: () => Promise<T>) => () => queue.add(work, { throwOnTimeout: true });
+  const inTurn =
+    <T>(work: () => Promise<T>) =>
+    () =>
+      queue.add(work, { throwOnTimeout: true });
 
   async function notes() {
     await cache.refresh();

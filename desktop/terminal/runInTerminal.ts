@@ -24,6 +24,7 @@ export async function runInTerminal(assistant: AssistantId, prompt: string): Pro
   if (!(await which(command[0], { nothrow: true }))) {
     throw refuse(`${ASSISTANTS[assistant].name}’s “${command[0]}” command is not installed.`);
   }
-  if (!(await openTerminal(folder, command.join(' ')))) throw refuse('No terminal could be opened.');
+  if (!(await openTerminal(folder, command.join(' '))))
+    throw refuse('No terminal could be opened.');
   return file;
 }

@@ -36,7 +36,13 @@ export function ClaudeDesktopSetting() {
         <Text selectable style={[styles.config, { backgroundColor: colours.surfaceVariant }]}>
           {config()}
         </Text>
-        <Button label="Copy config" kind="tonal" icon="content-copy" onPress={copy} style={styles.copy} />
+        <Button
+          label="Copy config"
+          kind="tonal"
+          icon="content-copy"
+          onPress={copy}
+          style={styles.copy}
+        />
       </CardSurface>
     </View>
   );
