@@ -62,5 +62,10 @@ module.exports = defineConfig([
     },
   },
   { files: ['*.js', '**/*.mjs', 'plugins/**'], languageOptions: { globals: globals.node } },
-  { files: ['__tests__/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['__tests__/**'],
+    languageOptions: { globals: globals.jest },
+    // jest.mock's factories are hoisted above imports, so they have to use require.
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
 ]);

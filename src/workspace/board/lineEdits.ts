@@ -38,6 +38,8 @@ export interface Placing {
   wasDone: boolean;
   done: boolean;
   card: Card;
+  /** The line before its box was last flipped, so that an undo puts back a capital X as it was. */
+  formerLine?: string;
 }
 
 /** Sets cards and, where they differ, their boxes. */
@@ -45,11 +47,18 @@ export function placeCards(placings: readonly Placing[]): Edit {
   return (tx) => {
     const reverse: Placing[] = [];
     const boxes = new Map<string, Rewrite>();
-    const due = placings.filter(({ taskId, wasDone, done }) => {
+    const due = placings.filter(({ taskId, wasDone, done, formerLine }) => {
       const task = tx.ws.tasks.get(taskId);
       if (task?.done !== wasDone) return false;
-      reverse.push({ taskId, wasDone: done, done: wasDone, card: task.card });
-      if (done !== wasDone) boxes.set(taskId, (line) => withDone(line, done));
+      const back: Placing = { taskId, wasDone: done, done: wasDone, card: task.card };
+      reverse.push(back);
+      if (done === wasDone) return true;
+      boxes.set(taskId, (line) => {
+        back.formerLine = line;
+        return formerLine && withDone(formerLine, wasDone) === line
+          ? formerLine
+          : withDone(line, done);
+      });
       return true;
     });
     rewriteTaskLines(tx, boxes);
