@@ -1,0 +1,26 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { renderApp } from '../support/renderApp';
+
+const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
+
+test('a habit is made, checked, archived and tracked again', async () => {
+  await renderApp();
+  await press('tab', 'Habits');
+  await screen.findByText('Add a routine to track.');
+
+  await press('button', 'New habit');
+  await press('button', 'Save');
+  await screen.findByText('Give the habit a name.');
+  fireEvent.changeText(screen.getByLabelText('Name'), '  Stretch ');
+  await press('button', 'Save');
+
+  await press('checkbox', 'Stretch');
+  await press('button', 'Stretch, 1 day streak');
+  expect(await screen.findByTestId('longest-streak')).toHaveTextContent('1 day');
+
+  await press('button', 'Archive');
+  await screen.findByText('Archived');
+  await press('button', 'Track again');
+  await press('button', 'Back');
+  expect(await screen.findByRole('checkbox', { name: 'Stretch' })).toBeChecked();
+});
