@@ -1,17 +1,13 @@
 import { createHash } from 'node:crypto';
-import { constants, lstatSync, mkdirSync, renameSync, unlinkSync } from 'node:fs';
-import { open } from 'node:fs/promises';
+import { lstatSync, mkdirSync, renameSync, unlinkSync } from 'node:fs';
 import { dirname } from 'node:path';
-import PQueue from 'p-queue';
 import { type Folder, FolderError } from '../../src/sync/folder';
 import { causeOf, codeOf } from '../systemError';
 import { entryOf, findEntry, listEntries, tagOf } from './entries';
 import { linkRefusal, locate } from './paths';
+import { readWhole } from './readWhole';
 import { watchFolder } from './watchFolder';
 import { syncDirectory, writeDurably } from './writeDurably';
-
-export const MAX_FILE_MB = 256;
-export const MAX_FILE_BYTES = MAX_FILE_MB * 1024 * 1024;
 
 const peek = (place: string) => lstatSync(place, { throwIfNoEntry: false });
 
@@ -26,25 +22,12 @@ function explain(error: unknown, verb: string, path: string): FolderError {
   return new FolderError(fault, `Could not ${verb} "${path}": ${causeOf(error)}.`);
 }
 
-async function readWhole(place: string, path: string): Promise<Uint8Array> {
-  const stats = lstatSync(place);
-  if (stats.isSymbolicLink()) throw linkRefusal(path);
-  if (!stats.isFile()) throw new FolderError('missing', `"${path}" is not a file.`);
-  if (stats.size > MAX_FILE_BYTES) {
-    throw new FolderError('failed', `"${path}" is larger than ${MAX_FILE_MB} MB.`);
-  }
-  const file = await open(place, constants.O_RDONLY | constants.O_NOFOLLOW);
-  return file.readFile().finally(() => file.close());
-}
-
 /**
  * The folder at `root`, which must be a real path. Each check and the change that it guards are
  * made synchronously, so that no other request comes between them. With `tidy`, a listing also
  * removes the scratch files of writes that were killed.
  */
 export function diskFolder(root: string, { tidy = false } = {}): Folder {
-  const reads = new PQueue({ concurrency: 16 });
-
   async function attempt<T>(verb: string, path: string, work: () => Promise<T>): Promise<T> {
     try {
       // An unplugged drive must neither read as an empty folder nor be made anew by a write.
@@ -58,22 +41,17 @@ export function diskFolder(root: string, { tidy = false } = {}): Folder {
   }
 
   const readOne = (path: string) =>
-    reads
-      .add(async () => readWhole(locate(root, path), path), { throwOnTimeout: true })
-      .catch((error) => explain(error, 'read', path));
+    readWhole(root, path).catch((error) => explain(error, 'read', path));
 
   return {
     kind: 'desktop',
     id: createHash('sha256').update(root).digest('hex').slice(0, 16),
     label: root,
 
-    list: () => attempt('list', root, () => listEntries(root, tidy)),
+    list: () => attempt('list', root, async () => listEntries(root, tidy)),
 
     stat: (paths) =>
-      attempt('list', root, async () => {
-        const entries = await Promise.all(paths.map((path) => findEntry(root, path)));
-        return entries.filter((entry) => entry !== null);
-      }),
+      attempt('list', root, async () => paths.flatMap((path) => findEntry(root, path) ?? [])),
 
     read: (paths) => attempt('read', root, () => Promise.all(paths.map(readOne))),
 

@@ -1,5 +1,4 @@
-import type { Stats } from 'node:fs';
-import { lstat, readdir, rm } from 'node:fs/promises';
+import { type Stats, lstatSync, readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import type { FolderEntry } from '../../src/sync/folder';
 import { isForeignFolder, locate, stubOf, withoutStub } from './paths';
@@ -23,10 +22,10 @@ export function entryOf(path: string, stats: Stats): FolderEntry {
 /** Links count as files, so that reading one fails with a cause that the user gets to see. */
 const isListed = (stats: Stats) => stats.isFile() || stats.isSymbolicLink();
 
-export async function findEntry(root: string, path: string): Promise<FolderEntry | null> {
+export function findEntry(root: string, path: string): FolderEntry | null {
   for (const candidate of [path, stubOf(path)]) {
     try {
-      const stats = await lstat(locate(root, candidate));
+      const stats = lstatSync(locate(root, candidate));
       if (isListed(stats)) return entryOf(candidate, stats);
     } catch {
       // Absent or out of bounds: either way, not one of our files.
@@ -35,25 +34,29 @@ export async function findEntry(root: string, path: string): Promise<FolderEntry
   return null;
 }
 
-export async function listEntries(root: string, tidy: boolean): Promise<FolderEntry[]> {
+export function listEntries(root: string, tidy: boolean): FolderEntry[] {
   const entries: FolderEntry[] = [];
 
-  async function visit(path: string, name: string) {
-    const stats = await lstat(join(root, path));
+  function visit(path: string, name: string) {
+    const stats = lstatSync(join(root, path));
     if (stats.isDirectory()) {
-      if (!isForeignFolder(name)) await walk(`${path}/`);
+      if (!isForeignFolder(name)) walk(`${path}/`);
     } else if (isScratchName(name)) {
       // Left by a write that was killed.
-      if (tidy && Date.now() - stats.mtimeMs > SCRATCH_LIFE_MS) await rm(join(root, path));
+      if (tidy && Date.now() - stats.mtimeMs > SCRATCH_LIFE_MS) rmSync(join(root, path));
     } else if (isListed(stats)) entries.push(entryOf(path, stats));
   }
 
-  async function walk(prefix: string) {
-    const names = await readdir(join(root, prefix));
-    // What vanishes meanwhile, or cannot be opened, does not stop the rest.
-    await Promise.allSettled(names.map((name) => visit(prefix + name, name)));
+  function walk(prefix: string) {
+    for (const name of readdirSync(join(root, prefix))) {
+      try {
+        visit(prefix + name, name);
+      } catch {
+        // What vanishes meanwhile, or cannot be opened, does not stop the rest.
+      }
+    }
   }
 
-  await walk('');
+  walk('');
   return entries;
 }

@@ -4,7 +4,7 @@ import { streamSSE } from 'hono/streaming';
 import * as z from 'zod/mini';
 import type { ReadIndex } from '../../src/platform/host/protocol';
 import { type Folder, FolderError } from '../../src/sync/folder';
-import { MAX_FILE_BYTES, MAX_FILE_MB } from '../folder/diskFolder';
+import { MAX_FILE_BYTES, MAX_FILE_MB } from '../folder/readWhole';
 
 const pathsSchema = z.array(z.string());
 const writeSchema = z.object({ path: z.string(), tag: z.optional(z.string()) });
