@@ -1,7 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { renderApp } from '../support/renderApp';
-
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
+import { press, renderApp } from '../support/renderApp';
 
 test('a habit is made, checked, archived and tracked again', async () => {
   await renderApp();

@@ -1,9 +1,23 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../App';
 import { workspace } from '../../src/store/session';
 
+// With a cold cache, Babel compiles a lazy screen while the test is waiting for it.
+configure({ asyncUtilTimeout: 30_000 });
+
 /** Lets queued writes end and the screens catch up. */
-export const settle = () => act(() => workspace.queue.onIdle());
+export const settle = () =>
+  act(async () => {
+    await new Promise(setImmediate);
+    await workspace.queue.onIdle();
+  });
+
+/** Waits for a control, presses it, and waits for what that sets off. */
+export async function press(role, name) {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(control));
+  await settle();
+}
 
 /** Renders the whole app on real SQLite. The tests of one file share one workspace. */
 export async function renderApp() {

@@ -1,0 +1,27 @@
+import { addSavedLink } from '../../src/workspace/savedLinks';
+import { testWorkspace } from '../support/testWorkspace';
+
+test.each([
+  [' https://example.com/a?b=1 ', 'https://example.com/a?b=1', 'example.com'],
+  ['example.com:8080/page', 'https://example.com:8080/page', 'example.com'],
+  ['HTTP://Example.com', 'HTTP://Example.com', 'example.com'],
+])('%s is saved, and goes by its site', async (typed, url, title) => {
+  const { ws, clock, restart } = await testWorkspace();
+  await addSavedLink(ws, { url: typed, title: '' });
+  const saved = [...(await restart()).ws.records.savedLink.values()];
+  expect(saved).toEqual([{ url, title, savedAt: clock.now }]);
+});
+
+test.each([
+  '',
+  'two words',
+  'javascript:alert(1)',
+  'javascript://example.com/%0Aalert(1)',
+  'file:///notes.md',
+  'sam@example.com',
+  'https://',
+])('“%s” is refused', async (url) => {
+  const { ws } = await testWorkspace();
+  await expect(addSavedLink(ws, { url, title: 'x' })).rejects.toThrow('http or https');
+  expect(ws.records.savedLink.size).toBe(0);
+});
