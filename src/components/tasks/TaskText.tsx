@@ -1,7 +1,7 @@
-import { openURL } from 'expo-linking';
 import { memo } from 'react';
 import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 import { hasMarkup, textRuns, type TextRun } from '../../domain/tasks/inlineMarkdown';
+import { openWebPage } from '../../platform/webPage';
 import { useColours } from '../../theme/useColours';
 
 /** More than any clamped line can show; the rest is never laid out. */
@@ -22,7 +22,8 @@ export const TaskText = memo(function TaskText(props: Props) {
 
   const draw = (run: TextRun, index: number) => {
     const { note, url } = run;
-    const follow = onFollowLink && (note ? () => onFollowLink(note) : url && (() => openURL(url)));
+    const follow =
+      onFollowLink && (note ? () => onFollowLink(note) : url && (() => openWebPage(url)));
     return (
       <Text
         key={index}

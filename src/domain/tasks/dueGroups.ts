@@ -13,21 +13,32 @@ export const DUE_GROUPS = [
 
 export type DueGroup = (typeof DUE_GROUPS)[number];
 
-/** Sorts tasks into the list's sections, keeping their order. "This week" follows tomorrow. */
+/** Sorts tasks into the list's sections, by date and otherwise in the order given. */
 export function groupByDue<T extends Pick<Task, 'done' | 'dueDate'>>(
   tasks: Iterable<T>,
   today: Day,
 ): Record<DueGroup, T[]> {
+  const empty = DUE_GROUPS.map((name) => [name, [] as T[]]);
+  const groups = Object.fromEntries(empty) as Record<DueGroup, T[]>;
+  // Days are far fewer than tasks, so only the days are sorted.
+  const byDay = new Map<Day, T[]>();
+  for (const task of tasks) {
+    if (task.done) groups.Done.push(task);
+    else if (task.dueDate === null) groups['No date'].push(task);
+    else if (byDay.has(task.dueDate)) byDay.get(task.dueDate)!.push(task);
+    else byDay.set(task.dueDate, [task]);
+  }
+
   const tomorrow = shiftDay(today, 1);
   const weekEnd = shiftDay(tomorrow, 7);
-  const groupOf = ({ done, dueDate }: T): DueGroup => {
-    if (done) return 'Done';
-    if (dueDate === null) return 'No date';
-    if (dueDate <= today) return dueDate === today ? 'Today' : 'Overdue';
-    if (dueDate === tomorrow) return 'Tomorrow';
-    return dueDate <= weekEnd ? 'This week' : 'Later';
+  const groupOf = (day: Day): DueGroup => {
+    if (day <= today) return day === today ? 'Today' : 'Overdue';
+    if (day === tomorrow) return 'Tomorrow';
+    return day <= weekEnd ? 'This week' : 'Later';
   };
-  const groups = Object.fromEntries(DUE_GROUPS.map((name) => [name, [] as T[]]));
-  for (const task of tasks) groups[groupOf(task)]!.push(task);
-  return groups as Record<DueGroup, T[]>;
+  for (const day of [...byDay.keys()].sort()) {
+    const group = groups[groupOf(day)];
+    for (const task of byDay.get(day)!) group.push(task);
+  }
+  return groups;
 }

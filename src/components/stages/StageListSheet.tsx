@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import type { Stage } from '../../domain/board/stageSchema';
+import { useTasksStore } from '../../store/tasksStore';
+import { space } from '../../theme/metrics';
+import { useColours } from '../../theme/useColours';
+import { Button } from '../Button';
+import { FieldError } from '../FieldError';
+import { Sheet } from '../Sheet';
+import { StageForm } from './StageForm';
+import { StageRow } from './StageRow';
+import { useCardCounts } from './useCardCounts';
+import { useRowDrag } from './useRowDrag';
+import { useStageMove } from './useStageMove';
+
+export function StageListSheet({ onClose }: { onClose: () => void }) {
+  const color = useColours().onSurfaceVariant;
+  const stages = useTasksStore((state) => state.stages);
+  const countOf = useCardCounts();
+  const [editing, setEditing] = useState<{ stage?: Stage }>();
+  const { move, question, error } = useStageMove();
+  const { lifted, handleProps, shiftOf, measureList } = useRowDrag(stages.length, (from, to) =>
+    move(stages[from]!, to),
+  );
+
+  const footer = (
+    <>
+      <Button label="Add stage" kind="tonal" icon="plus" onPress={() => setEditing({})} />
+      <Button label="Done" kind="filled" onPress={onClose} />
+    </>
+  );
+  return (
+    <Sheet
+      title="Edit stages"
+      testID="stage-editor"
+      scroll={false}
+      footer={footer}
+      onClose={onClose}
+    >
+      <ScrollView scrollEnabled={lifted === null} style={styles.scroll}>
+        <Text variant="bodyMedium" style={[styles.hint, { color }]}>
+          Moving a card into the last stage ticks its box. Choose a stage to change or delete it.
+        </Text>
+        <View role="list" onLayout={measureList}>
+          {stages.map((stage, index) => (
+            <StageRow
+              key={stage.id}
+              stage={stage}
+              count={countOf(stage.id)}
+              first={index === 0}
+              last={index === stages.length - 1}
+              lifted={lifted === index}
+              shift={shiftOf(index)}
+              handle={handleProps(index)}
+              onEdit={() => setEditing({ stage })}
+              onStep={(step) => move(stage, index + step)}
+            />
+          ))}
+        </View>
+      </ScrollView>
+      <FieldError message={error} />
+      {editing && <StageForm stage={editing.stage} onClose={() => setEditing(undefined)} />}
+      {question}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroll: { marginHorizontal: -space.sm, paddingHorizontal: space.xs },
+  hint: { paddingHorizontal: space.xs, paddingBottom: space.md },
+});

@@ -1,0 +1,67 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useKey } from '../../../hooks/useKey';
+import { useLayout } from '../../../hooks/useLayout';
+import { rememberFocus } from '../../../platform/focus';
+import { space } from '../../../theme/metrics';
+import { useColours } from '../../../theme/useColours';
+import { IconButton } from '../../IconButton';
+import { KeyboardAwareScrollView } from '../../input';
+import { SectionLabel } from '../../SectionLabel';
+import { Sheet } from '../../Sheet';
+
+interface Props {
+  footer: ReactNode;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+const TITLE = 'Task detail';
+
+function SidePanel({ footer, onClose, children }: Props) {
+  const { surface, outlineVariant: borderColor } = useColours();
+  const close = useRef<View>(null);
+
+  // The panel comes after a long list, so the keyboard is brought to it, and back afterwards.
+  useEffect(() => {
+    const restoreFocus = rememberFocus();
+    close.current?.focus();
+    return restoreFocus;
+  }, []);
+  useKey(({ key, inDialog }) => {
+    if (key !== 'Escape' || inDialog) return false;
+    onClose();
+    return true;
+  });
+
+  return (
+    <View
+      testID="task-detail"
+      role="region"
+      aria-label={TITLE}
+      style={[styles.panel, { backgroundColor: surface, borderColor }]}
+    >
+      <View style={styles.header}>
+        <SectionLabel style={styles.title}>{TITLE}</SectionLabel>
+        <IconButton ref={close} icon="close" label="Close" onPress={onClose} />
+      </View>
+      <KeyboardAwareScrollView keyboardShouldPersistTaps="handled">
+        <View style={styles.body}>{children}</View>
+      </KeyboardAwareScrollView>
+      {footer && <View style={[styles.footer, { borderColor }]}>{footer}</View>}
+    </View>
+  );
+}
+
+export function DetailFrame(props: Props) {
+  if (useLayout() === 'desktop') return <SidePanel {...props} />;
+  return <Sheet title={TITLE} testID="task-detail" {...props} />;
+}
+
+const styles = StyleSheet.create({
+  panel: { width: 380, borderLeftWidth: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: 20 },
+  title: { flex: 1 },
+  body: { paddingHorizontal: 20, paddingTop: space.xs, paddingBottom: 20, gap: space.lg },
+  footer: { alignItems: 'flex-end', padding: space.md, borderTopWidth: 1 },
+});

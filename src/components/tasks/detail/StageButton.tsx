@@ -1,0 +1,43 @@
+import { useRef, useState } from 'react';
+import type { View } from 'react-native';
+import { placeOf } from '../../../domain/board/placement';
+import { lastStage } from '../../../domain/board/stages';
+import type { Task } from '../../../domain/tasks/task';
+import { moveCards } from '../../../store/boardActions';
+import { useTasksStore } from '../../../store/tasksStore';
+import { useColours } from '../../../theme/useColours';
+import { ActionMenu, type MenuItem } from '../../ActionMenu';
+import { measureAnchor, type Anchor } from '../../overlay/anchor';
+import { PillChip } from '../../PillChip';
+
+/** Shows a task's stage, and moves it to another. */
+export function StageButton({ task }: { task: Task }) {
+  const colours = useColours();
+  const stages = useTasksStore((state) => state.stages);
+  const button = useRef<View>(null);
+  const [anchor, setAnchor] = useState<Anchor | null>(null);
+  const { stageId } = placeOf(task, stages);
+  const current = stages.find((stage) => stage.id === stageId) ?? stages[0];
+
+  const items = stages.map((stage): MenuItem => ({
+    label: stage.name,
+    icon: 'circle',
+    iconColour: colours.stages[stage.colour].ink,
+    hint: stage === lastStage(stages) ? 'Completes tasks' : undefined,
+    checked: stage === current,
+    run: () => stage !== current && void moveCards([task.id], { stageId: stage.id }),
+  }));
+  return (
+    <>
+      <PillChip
+        ref={button}
+        icon="view-column-outline"
+        label={current.name}
+        aria-label={`Stage: ${current.name}`}
+        aria-haspopup="menu"
+        onPress={() => measureAnchor(button.current, setAnchor)}
+      />
+      <ActionMenu label="Stage" anchor={anchor} items={items} onClose={() => setAnchor(null)} />
+    </>
+  );
+}

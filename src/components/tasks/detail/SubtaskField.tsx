@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+import { addSubtask } from '../../../store/boardActions';
+import { space } from '../../../theme/metrics';
+import { Button } from '../../Button';
+import { TextField } from '../../TextField';
+import { useSavedField } from './useSavedField';
+
+/** Adds sub-tasks one after another. Text that is left in it is added on close. */
+export function SubtaskField({ parentId }: { parentId: string }) {
+  const { typed, error, type, finish } = useSavedField(async (text) => {
+    if (text.trim()) await addSubtask(parentId, text);
+  });
+  return (
+    <View style={styles.row}>
+      <View style={styles.field}>
+        <TextField
+          label="Add a sub-task"
+          hideLabel
+          placeholder="Add a sub-task"
+          // Stays open for the next one. The web reads the older of the two props.
+          submitBehavior="submit"
+          blurOnSubmit={false}
+          value={typed ?? ''}
+          error={error}
+          onChangeText={type}
+          onSubmitEditing={() => void finish()}
+        />
+      </View>
+      <Button
+        label="Add"
+        disabled={!typed?.trim()}
+        onPress={() => void finish()}
+        style={styles.add}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xs },
+  field: { flex: 1 },
+  add: { minHeight: 48 },
+});
