@@ -1,6 +1,5 @@
-import { lineBreakOf } from '../tasks/lines';
-import type { Span } from '../tasks/inlineCode';
-import { applyEdit, caretAt, changeBetween } from './textEdit';
+import { endOfLine, lineBreakOf } from '../tasks/lines';
+import { applyEdit, changeBetween } from './textEdit';
 
 // Text fields know only \n. These carry text between a field and a body with other line ends.
 
@@ -19,24 +18,11 @@ export function fromFieldText(body: string, typed: string): string {
   });
 }
 
-/** A place in a note: the end of a line, or some columns of it. Lines count from 0. */
-export interface Place {
-  line: number;
-  column?: number;
-  length?: number;
-}
-
-/** Where a place is in a field. One that no longer exists gives the nearest that does. */
-export function spanOfPlace(text: string, { line, column, length = 0 }: Place): Span {
-  let start = 0;
-  let end = text.indexOf('\n');
-  for (let index = 0; index < line && end >= 0; index++) {
-    start = end + 1;
-    end = text.indexOf('\n', start);
-  }
-  if (end < 0) end = text.length;
-  if (column === undefined) return caretAt(end);
-  return { start: Math.min(start + column, end), end: Math.min(start + column + length, end) };
+/** Where a line, counted from 0, ends in a field. Past the last line, the end of the text. */
+export function endOfFieldLine(text: string, line: number): number {
+  let end = -1;
+  for (let index = 0; index <= line && end < text.length; index++) end = endOfLine(text, end + 1);
+  return end;
 }
 
 function bodyOffset(body: string, fieldOffset: number): number {

@@ -1,3 +1,4 @@
+import { toFieldText } from '../editor/fieldText';
 import { fold } from './fold';
 import { findSpan, snippetAround, type Marked, type Snippet } from './snippet';
 
@@ -21,7 +22,8 @@ export interface SearchHit {
 export function toSearchable(
   note: Pick<Searchable, 'id' | 'title' | 'body' | 'updatedAt'>,
 ): Searchable {
-  const { id, title, body, updatedAt } = note;
+  const { id, title, updatedAt } = note;
+  const body = toFieldText(note.body);
   return { id, title, body, updatedAt, foldedTitle: fold(title), foldedBody: fold(body) };
 }
 

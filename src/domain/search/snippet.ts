@@ -1,7 +1,5 @@
-import type { Place } from '../editor/fieldText';
 import { isPairStart } from '../editor/textEdit';
 import type { Span } from '../tasks/inlineCode';
-import { splitLines } from '../tasks/lines';
 import { unfoldOffset } from './fold';
 
 const BEFORE = 32;
@@ -15,7 +13,8 @@ export interface Marked {
 }
 
 export interface Snippet extends Marked {
-  place: Required<Place>;
+  /** Where the match starts, as the editor counts. */
+  offset: number;
 }
 
 /** Where in `text` the first of the folded needles that it holds is. */
@@ -34,8 +33,7 @@ export function findSpan(text: string, folded: string, needles: string[]): Span 
 
 /** A match with a little of the text around it, on one line. */
 export function snippetAround(body: string, { start, end }: Span): Snippet {
-  const lines = splitLines(body.slice(0, start));
-  const lead = lines[lines.length - 1]!;
+  const lead = body.slice(body.lastIndexOf('\n', start) + 1, start);
   const from = lead.length - BEFORE;
   const before =
     from > 0
@@ -46,6 +44,6 @@ export function snippetAround(body: string, { start, end }: Span): Snippet {
     before,
     match: body.slice(start, end),
     after: body.slice(end, to).replace(/\s+/g, ' ').trimEnd() + (to < body.length ? '…' : ''),
-    place: { line: lines.length - 1, column: lead.length, length: end - start },
+    offset: start,
   };
 }

@@ -1,0 +1,107 @@
+import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { endOfFieldLine, fromFieldText, toFieldText } from '../../domain/editor/fieldText';
+import { partIndexAt, partsOf } from '../../domain/editor/noteParts';
+import { caretAt } from '../../domain/editor/textEdit';
+import { targetAt } from '../../domain/links/nearestTargets';
+import type { Span } from '../../domain/tasks/inlineCode';
+import { useFollowLink } from '../../hooks/useFollowLink';
+import { useNoteFont } from '../../hooks/useFont';
+import type { NotePlace } from '../../navigation/routes';
+import { closeDraft, openDraft, typeInDraft, useDraft } from '../../store/draftsStore';
+import { BodyInput } from './BodyInput';
+import { INLINE_MIN_HEIGHT, type BodyInputHandle } from './bodyInputProps';
+import { LinkStrip } from './LinkStrip';
+import { PartPager } from './PartPager';
+import { SaveFailure } from './SaveFailure';
+import { useNotePart } from './useNotePart';
+
+interface Props {
+  noteId: string;
+  label: string;
+  fill: boolean;
+  /** Where to put the caret. Each new object moves it again. */
+  place?: NotePlace;
+  ref: Ref<BodyInputHandle>;
+}
+
+function spanOf(text: string, { line, offset, length }: NotePlace = {}): Span | undefined {
+  const start = offset ?? (line === undefined ? NaN : endOfFieldLine(text, line));
+  return start >= 0 ? { start, end: start + (length || 0) } : undefined;
+}
+
+function OpenField({ noteId, label, fill, place, ref, body }: Props & { body: string }) {
+  const font = useNoteFont(noteId);
+  const follow = useFollowLink();
+  const input = useRef<BodyInputHandle>(null);
+  const text = useMemo(() => toFieldText(body), [body]);
+  const [caret, setCaret] = useState(0);
+  const [goal, setGoal] = useState(() => ({ place, span: spanOf(text, place) }));
+  const partAt = (offset = 0) => {
+    const parts = partsOf(text);
+    return parts[partIndexAt(parts, offset)]!;
+  };
+  const part = useNotePart(text, () => partAt(goal.span?.start));
+
+  if (goal.place !== place) {
+    const span = spanOf(text, place);
+    if (span && (span.start < part.start || span.start > part.end)) part.show(partAt(span.start));
+    setGoal({ place, span });
+  }
+  const reach = useEffectEvent(({ start, end }: Span) => {
+    const inPart = (offset: number) => Math.min(offset, part.end) - part.start;
+    input.current?.focus({ start: inPart(start), end: inPart(end) });
+  });
+  useEffect(() => goal.span && reach(goal.span), [goal]);
+  useImperativeHandle(ref, () => input.current!);
+
+  const showPart = (next: Span) => {
+    part.show(next);
+    const offset = Math.max(next.start, Math.min(next.end, part.start + caret));
+    setGoal({ place, span: caretAt(offset) });
+  };
+  const followAt = (offset: number) => {
+    const target = targetAt(text, part.start + offset);
+    if (target) follow(target);
+  };
+
+  return (
+    <>
+      <PartPager text={text} shown={part} onShow={showPart} />
+      <BodyInput
+        ref={input}
+        text={part.shown}
+        label={label}
+        placeholder="Start writing. A line like “- [ ] Call Sam” becomes a task."
+        font={font}
+        fill={fill}
+        onChangeText={(typed) => typeInDraft(noteId, fromFieldText(body, part.withShown(typed)))}
+        onCaret={setCaret}
+        onFollow={followAt}
+      />
+      <LinkStrip text={part.shown} caret={caret} />
+    </>
+  );
+}
+
+/** A note's text, open for typing while this is mounted. Give it the note's id as its key. */
+export function BodyField(props: Props) {
+  const { noteId, fill } = props;
+  const draft = useDraft(noteId);
+  useEffect(() => {
+    void openDraft(noteId);
+    return () => void closeDraft(noteId);
+  }, [noteId]);
+
+  return (
+    <View style={fill ? styles.fill : styles.grow}>
+      {draft && <OpenField {...props} body={draft.text} />}
+      {draft?.error ? <SaveFailure cause={draft.error} /> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { minHeight: INLINE_MIN_HEIGHT },
+});

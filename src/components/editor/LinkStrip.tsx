@@ -1,0 +1,55 @@
+import { memo, useEffect, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { newTitleFor } from '../../domain/links/linkTarget';
+import { nearestTargets } from '../../domain/links/nearestTargets';
+import { createLinkedNote, useFollowLink, useIsResolved } from '../../hooks/useFollowLink';
+import { CONTENT_WIDTH, space } from '../../theme/metrics';
+import { PillChip } from '../PillChip';
+
+const SETTLE_MS = 200;
+
+const LinkChip = memo(function LinkChip({ target }: { target: string }) {
+  const follow = useFollowLink();
+  return useIsResolved(target) ? (
+    <PillChip icon="file-document-outline" label={target} aria-label={`Open ${target}`} style={styles.chip} onPress={() => follow(target)} />
+  ) : (
+    <PillChip
+      icon="plus"
+      label={`Create note “${newTitleFor(target)}”`}
+      style={[styles.chip, styles.unresolved]}
+      onPress={() => void createLinkedNote(target)}
+    />
+  );
+});
+
+/** A text field cannot hold links, so the note's links are chips under it. */
+export function LinkStrip({ text, caret }: { text: string; caret: number }) {
+  const [targets, setTargets] = useState(() => nearestTargets(text, caret));
+  useEffect(() => {
+    const timer = setTimeout(() => setTargets(nearestTargets(text, caret)), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [text, caret]);
+
+  if (targets.length === 0) return null;
+  return (
+    <ScrollView
+      horizontal
+      role="group"
+      aria-label="Links in this note"
+      keyboardShouldPersistTaps="always"
+      style={styles.strip}
+      contentContainerStyle={styles.chips}
+    >
+      {targets.map((target) => (
+        <LinkChip key={target} target={target} />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0, width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
+  chips: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  chip: { maxWidth: 280 },
+  unresolved: { borderStyle: 'dashed' },
+});

@@ -1,0 +1,15 @@
+import type { Note } from './note';
+
+/** A daily note that was only opened is left out, as it has no file either. */
+export function isListed({ presence, dailyDate, excerpt, seen }: Note): boolean {
+  return presence === 'present' && (!dailyDate || excerpt !== '' || Object.keys(seen).length > 0);
+}
+
+/** The notes to show, most recently changed first. */
+export function listNotes(notes: ReadonlyMap<string, Note>): Note[] {
+  return [...notes.values()].filter(isListed).sort((a, b) => b.updatedAt - a.updatedAt || (a.id < b.id ? -1 : 1));
+}
+
+export function isUntitled({ title }: Note): boolean {
+  return /^Untitled(?: \d+)?$/.test(title);
+}

@@ -1,0 +1,63 @@
+import { isPairStart } from '../editor/textEdit';
+import { frontMatterEnd } from '../tasks/frontMatter';
+import { scanTasks } from '../tasks/scanNote';
+import type { TaskLine } from '../tasks/task';
+import { outlineParser } from './markdown';
+import { piecesOf, type Nesting } from './previewLines';
+
+/** A longer block is cut into several rows, so that only what is on screen is laid out. */
+const LONGEST_BLOCK = 12_000;
+const CUT_LENGTH = 3000;
+
+export interface PreviewRow extends Nesting {
+  /** 'block' is any Markdown, 'inline' has no block marks, and 'code' is shown as it is. */
+  kind: 'block' | 'inline' | 'code';
+  source: string;
+  marker?: string;
+  task?: TaskLine;
+}
+
+/** A note as a flat list of rows. The text has \n line ends. */
+export function previewRows(text: string): PreviewRow[] {
+  const tasks = new Map(scanTasks(text).map((task) => [task.lineIndex, task]));
+  const top = frontMatterEnd(text);
+  const rows: PreviewRow[] = [];
+  const add = (kind: PreviewRow['kind'], source: string, { depth, quotes }: Nesting) => {
+    for (const part of cutUp(source)) rows.push({ kind, source: part, depth, quotes });
+  };
+  if (top > 0) add('code', text.slice(0, top), { depth: 0, quotes: 0 });
+
+  // Front matter gives way to blank lines, which keep the line numbers.
+  for (const piece of piecesOf(text.slice(0, top).replace(/[^\n]/g, '') + text.slice(top))) {
+    const { depth, quotes } = piece;
+    if (piece.kind === 'item') {
+      const task = tasks.get(piece.lineIndex);
+      const [source = '', ...rest] = cutUp(task?.text ?? piece.item.box + piece.item.text);
+      rows.push({ kind: 'inline', source, depth, quotes, marker: piece.item.marker.trim(), task });
+      for (const more of rest) add('inline', more, { depth: depth + 1, quotes });
+      continue;
+    }
+    for (const token of outlineParser.parse(piece.lines.join('\n'), {})) {
+      if (token.level > 0 || !token.map) continue;
+      const source = piece.lines.slice(...token.map).join('\n');
+      if (token.tag === 'code') add('code', token.content.replace(/\n$/, ''), piece);
+      else add(source.length > LONGEST_BLOCK ? 'inline' : 'block', source, piece);
+    }
+  }
+  return rows;
+}
+
+/** Cuts at line ends where it can, and otherwise between words. */
+function cutUp(source: string): string[] {
+  if (source.length <= LONGEST_BLOCK) return [source];
+  const parts: string[] = [];
+  let start = 0;
+  while (source.length - start > CUT_LENGTH) {
+    const end = start + CUT_LENGTH + Number(isPairStart(source, start + CUT_LENGTH - 1));
+    const part = source.slice(start, end);
+    const gap = part.includes('\n') ? part.lastIndexOf('\n') : part.lastIndexOf(' ');
+    parts.push(gap < 0 ? part : part.slice(0, gap));
+    start = gap < 0 ? end : start + gap + 1;
+  }
+  return [...parts, source.slice(start)];
+}
