@@ -63,13 +63,23 @@ export const setDueDate =
       return readListLine(task).text.trim() ? withDueDate(task, day) : `${task} @${day}`;
     });
 
-export const insertText =
+const insertText =
   (insert: string): Command =>
   ({ selection }) => ({
     ...selection,
     insert,
     selection: caretAt(selection.start + insert.length),
   });
+
+/** Writes a Markdown link after the selection, which it leaves alone. */
+export const insertWebLink =
+  ({ url, title }: { url: string; title: string }): Command =>
+  ({ text, selection: { end } }) => {
+    const gap = /\S/.test(text[end - 1] ?? '') ? ' ' : '';
+    const label = (title || url).replace(/[\\[\]`*<]/g, '\\$&').replace(/\s+/g, ' ');
+    const address = url.replace(/[()\\]/g, '\\$&').replace(/\s/g, encodeURIComponent);
+    return insertText(`${gap}[${label}](${address})`)({ text, selection: caretAt(end) });
+  };
 
 export function isInList(field: Field): boolean {
   return selectedLines(field).some((line) => readListLine(line).marker !== '');

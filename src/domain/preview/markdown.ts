@@ -32,6 +32,13 @@ function createParser(): MarkdownIt {
       });
     }
   });
+  // The renderer would load images, and lay them and hard breaks out as blocks.
+  parser.core.ruler.push('plain', ({ tokens }) => {
+    for (const child of tokens.flatMap((token) => token.children ?? [])) {
+      if (child.type === 'image') Object.assign(child, { type: 'picture', children: null });
+      if (child.type === 'hardbreak') child.type = 'softbreak';
+    }
+  });
   return parser;
 }
 

@@ -1,0 +1,57 @@
+import { memo, useCallback } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import type { Day } from '../../domain/dates/day';
+import { shortMoment } from '../../domain/dates/momentWords';
+import type { Note } from '../../domain/notes/note';
+import { openNote } from '../../navigation/navigationRef';
+import { radius, space } from '../../theme/metrics';
+import { useColours } from '../../theme/useColours';
+import { CardSurface } from '../CardSurface';
+import { Hint } from '../Hint';
+import { MenuButton } from '../MenuButton';
+import { Touchable } from '../Touchable';
+import { SwipeToDelete } from './SwipeToDelete';
+
+interface Props {
+  note: Note;
+  today: Day;
+  onDelete: (note: Note) => void;
+}
+
+export const NoteRow = memo(function NoteRow({ note, today, onDelete }: Props) {
+  const colours = useColours();
+  const askToDelete = useCallback(() => onDelete(note), [onDelete, note]);
+  const facts = [shortMoment(note.updatedAt, today), note.folder].filter(Boolean).join(' · ');
+  return (
+    <SwipeToDelete onDelete={askToDelete}>
+      <CardSurface testID="note-row" style={styles.card}>
+        <Touchable aria-label={note.title} accessibilityHint={note.excerpt} style={styles.main} onPress={() => openNote(note.id)}>
+          <Text numberOfLines={1} style={[styles.title, { color: colours.onSurface }]}>
+            {note.title}
+          </Text>
+          {note.excerpt !== '' && <Hint numberOfLines={1}>{note.excerpt}</Hint>}
+          <Hint numberOfLines={1} style={styles.facts}>
+            {facts}
+          </Hint>
+        </Touchable>
+        <View style={styles.menu}>
+          <MenuButton
+            label={`Actions for ${note.title}`}
+            items={[
+              { label: 'Open', icon: 'file-document-outline', run: () => openNote(note.id) },
+              { label: 'Delete', icon: 'trash-can-outline', destructive: true, run: askToDelete },
+            ]}
+          />
+        </View>
+      </CardSurface>
+    </SwipeToDelete>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { justifyContent: 'center' },
+  main: { gap: 2, paddingVertical: space.md, paddingLeft: space.lg, paddingRight: 52, borderRadius: radius.md },
+  title: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
+  facts: { fontSize: 12, lineHeight: 16 },
+  menu: { position: 'absolute', right: space.xs },
+});

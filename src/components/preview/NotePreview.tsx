@@ -1,0 +1,29 @@
+import { lazy, Suspense } from 'react';
+import { setTaskDone } from '../../domain/tasks/editBody';
+import type { TaskLine } from '../../domain/tasks/task';
+import { useNoteFont } from '../../hooks/useFont';
+import { tickFeedback } from '../../platform/haptics';
+import { saveDraft, typeInDraft, useDraft } from '../../store/draftsStore';
+import { Loading } from '../Loading';
+
+const MarkdownPreview = lazy(async () => ({
+  default: (await import('./MarkdownPreview')).MarkdownPreview,
+}));
+
+/** Shows the live text of a note that is open in an editor. */
+export function NotePreview({ noteId }: { noteId: string }) {
+  const body = useDraft(noteId)?.text;
+  const font = useNoteFont(noteId);
+  if (body === undefined) return <Loading />;
+
+  const tick = ({ lineIndex }: TaskLine, done: boolean) => {
+    tickFeedback();
+    typeInDraft(noteId, setTaskDone(body, lineIndex, done));
+    void saveDraft(noteId);
+  };
+  return (
+    <Suspense fallback={<Loading />}>
+      <MarkdownPreview body={body} font={font} onTick={tick} />
+    </Suspense>
+  );
+}

@@ -1,0 +1,59 @@
+import { useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../components/Button';
+import { BodyField } from '../../components/editor/BodyField';
+import type { BodyInputHandle } from '../../components/editor/bodyInputProps';
+import { NoteActions } from '../../components/editor/NoteActions';
+import { NoteToolbar } from '../../components/editor/NoteToolbar';
+import { TitleField } from '../../components/editor/TitleField';
+import { KeyboardAvoidingView } from '../../components/input';
+import { AbsentNote } from '../../components/notes/AbsentNote';
+import { NotePreview } from '../../components/preview/NotePreview';
+import { Screen } from '../../components/Screen';
+import type { NotePlace, ScreenProps } from '../../navigation/routes';
+import { useNote } from '../../store/notesStore';
+import { useColours } from '../../theme/useColours';
+
+export function NoteScreen({ route: { params } }: ScreenProps<'Note'>) {
+  const note = useNote(params.id);
+  const backgroundColor = useColours().surface;
+  const { bottom } = useSafeAreaInsets();
+  const field = useRef<BodyInputHandle>(null);
+  // Being opened again, at a line or a match, goes back to editing.
+  const [previewedAt, setPreviewedAt] = useState<NotePlace>();
+  const previewing = previewedAt === params;
+
+  if (!note || (note.presence !== 'present' && !note.dailyDate)) return <AbsentNote note={note} />;
+
+  const togglePreview = () => {
+    Keyboard.dismiss();
+    setPreviewedAt(previewing ? undefined : params);
+  };
+  const actions = (
+    <>
+      <Button icon={previewing ? 'pencil-outline' : 'eye-outline'} label={previewing ? 'Edit' : 'Preview'} onPress={togglePreview} />
+      <NoteActions note={note} />
+    </>
+  );
+
+  // The field shrinks to fit above the keyboard, and then keeps its own caret in view.
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={[styles.fill, { backgroundColor }]}>
+      <Screen back wide title={note.title} heading={<View />} actions={actions}>
+        <TitleField note={note} onSubmit={() => field.current?.focus()} />
+        <View style={previewing ? styles.hidden : styles.fill}>
+          <BodyField key={note.id} fill ref={field} noteId={note.id} label="Note" place={params} />
+        </View>
+        {previewing && <NotePreview noteId={note.id} />}
+        <NoteToolbar noteId={note.id} field={field} previewing={previewing} />
+      </Screen>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // Still mounted, so that the caret and the undo history outlast a preview.
+  hidden: { display: 'none' },
+});
