@@ -2,7 +2,7 @@ import { lazy, Suspense } from 'react';
 import { setTaskDone } from '../../domain/tasks/editBody';
 import type { TaskLine } from '../../domain/tasks/task';
 import { useNoteFont } from '../../hooks/useFont';
-import { tickFeedback } from '../../platform/haptics';
+import { haptics } from '../../platform/haptics';
 import { saveDraft, typeInDraft, useDraft } from '../../store/draftsStore';
 import { Loading } from '../Loading';
 
@@ -17,7 +17,7 @@ export function NotePreview({ noteId }: { noteId: string }) {
   if (body === undefined) return <Loading />;
 
   const tick = ({ lineIndex }: TaskLine, done: boolean) => {
-    tickFeedback();
+    haptics.tick();
     typeInDraft(noteId, setTaskDone(body, lineIndex, done));
     void saveDraft(noteId);
   };
