@@ -18,7 +18,10 @@ export async function createLinkedNote(target: string): Promise<void> {
 async function follow(target: string): Promise<void> {
   if (!leadsSomewhere(target)) {
     const run = () => void createLinkedNote(target);
-    return showMessage(`No note is called “${newTitleFor(target)}”.`, { label: 'Create note', run });
+    return showMessage(`No note is called “${newTitleFor(target)}”.`, {
+      label: 'Create note',
+      run,
+    });
   }
   const note = useNotesStore.getState().notes.get(resolveLink(target, noteIdByTitle) ?? '');
   if (!note) return createLinkedNote(target);

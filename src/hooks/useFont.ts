@@ -9,7 +9,9 @@ const useLoadedFonts = create<Partial<Record<string, NoteFont>>>(() => ({}));
 
 /** A font by name. The system's stands in while it loads, and for a name that is not bundled. */
 export function useFont(name: string | null): NoteFont {
-  const font = useLoadedFonts((loaded) => (name && isBundledFont(name) ? loaded[name] : systemFont));
+  const font = useLoadedFonts((loaded) =>
+    name && isBundledFont(name) ? loaded[name] : systemFont,
+  );
   useEffect(() => {
     if (font || !name || !isBundledFont(name)) return;
     import('../theme/loadFont')

@@ -6,11 +6,17 @@ import type { StackRoutes, TabName } from './routes';
 type AnyScreen = ComponentType<never>;
 
 export const tabScreens: Partial<Record<TabName, AnyScreen>> = {
+  Notes: lazyScreen(async () => (await import('../screens/notes/NotesScreen')).NotesScreen),
   Habits: lazyScreen(async () => (await import('../screens/habits/HabitsScreen')).HabitsScreen),
   More: lazyScreen(async () => (await import('../screens/more/MoreScreen')).MoreScreen),
 };
 
 export const stackScreens: { name: keyof StackRoutes; title: string; component: AnyScreen }[] = [
+  {
+    name: 'Note',
+    title: 'Note',
+    component: lazyScreen(async () => (await import('../screens/notes/NoteScreen')).NoteScreen),
+  },
   {
     name: 'Habit',
     title: 'Habit',

@@ -4,6 +4,10 @@ import { action } from './session';
 
 const mimeType = 'text/markdown';
 
-export const exportAllNotes = action(async (ws) => shareFile({ ...(await fileOfAllNotes(ws)), mimeType }));
+export const exportAllNotes = action(async (ws) =>
+  shareFile({ ...(await fileOfAllNotes(ws)), mimeType }),
+);
 
-export const exportNote = action(async (ws, noteId: string) => shareFile({ ...(await fileOfNote(ws, noteId)), mimeType }));
+export const exportNote = action(async (ws, noteId: string) =>
+  shareFile({ ...(await fileOfNote(ws, noteId)), mimeType }),
+);

@@ -13,22 +13,28 @@ import { loadAsync } from 'expo-font';
 import type { BundledFont, NoteFont } from './fonts';
 
 // One import a weight: a package's index would bundle every weight that it has.
-const FILES: Record<BundledFont, { size: number; regular: number; bold: number; italic?: number }> = {
-  'Atkinson Hyperlegible': {
-    size: 17,
-    regular: AtkinsonHyperlegible_400Regular,
-    bold: AtkinsonHyperlegible_700Bold,
-    italic: AtkinsonHyperlegible_400Regular_Italic,
-  },
-  Lora: { size: 17, regular: Lora_400Regular, bold: Lora_700Bold, italic: Lora_400Regular_Italic },
-  'JetBrains Mono': {
-    size: 15,
-    regular: JetBrainsMono_400Regular,
-    bold: JetBrainsMono_700Bold,
-    italic: JetBrainsMono_400Regular_Italic,
-  },
-  Caveat: { size: 23, regular: Caveat_400Regular, bold: Caveat_700Bold },
-};
+const FILES: Record<BundledFont, { size: number; regular: number; bold: number; italic?: number }> =
+  {
+    'Atkinson Hyperlegible': {
+      size: 17,
+      regular: AtkinsonHyperlegible_400Regular,
+      bold: AtkinsonHyperlegible_700Bold,
+      italic: AtkinsonHyperlegible_400Regular_Italic,
+    },
+    Lora: {
+      size: 17,
+      regular: Lora_400Regular,
+      bold: Lora_700Bold,
+      italic: Lora_400Regular_Italic,
+    },
+    'JetBrains Mono': {
+      size: 15,
+      regular: JetBrainsMono_400Regular,
+      bold: JetBrainsMono_700Bold,
+      italic: JetBrainsMono_400Regular_Italic,
+    },
+    Caveat: { size: 23, regular: Caveat_400Regular, bold: Caveat_700Bold },
+  };
 
 export async function loadFont(name: BundledFont): Promise<NoteFont> {
   const { size, regular, bold, italic } = FILES[name];

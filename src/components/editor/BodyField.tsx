@@ -1,4 +1,12 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type Ref,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { endOfFieldLine, fromFieldText, toFieldText } from '../../domain/editor/fieldText';
 import { partIndexAt, partsOf } from '../../domain/editor/noteParts';

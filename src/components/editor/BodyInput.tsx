@@ -38,7 +38,10 @@ export function BodyInput({ text, font, fill, ref, ...props }: BodyInputProps) {
 
   // A phone reports Enter only once the line break is in the text.
   const onChangeText = (typed: string) => {
-    const before = { text: field.current.text, selection: selectionAtKey.current ?? field.current.selection };
+    const before = {
+      text: field.current.text,
+      selection: selectionAtKey.current ?? field.current.selection,
+    };
     selectionAtKey.current = undefined;
     const isEnter =
       typed[before.selection.start] === '\n' &&
@@ -80,7 +83,12 @@ export function BodyInput({ text, font, fill, ref, ...props }: BodyInputProps) {
         field.current = { ...field.current, selection };
         props.onCaret(selection.start);
       }}
-      style={[styles.input, fill ? styles.fill : styles.grow, font.regular, { fontSize, lineHeight, color: colours.onSurface }]}
+      style={[
+        styles.input,
+        fill ? styles.fill : styles.grow,
+        font.regular,
+        { fontSize, lineHeight, color: colours.onSurface },
+      ]}
     />
   );
 }

@@ -1,5 +1,11 @@
 import { useImperativeHandle, useLayoutEffect, useRef, type KeyboardEvent } from 'react';
-import { continueList, indent, isInList, outdent, type Command } from '../../domain/editor/commands';
+import {
+  continueList,
+  indent,
+  isInList,
+  outdent,
+  type Command,
+} from '../../domain/editor/commands';
 import { keepSelection } from '../../domain/editor/keepSelection';
 import { changeBetween, type Field } from '../../domain/editor/textEdit';
 import { CONTENT_WIDTH, space } from '../../theme/metrics';
@@ -110,7 +116,14 @@ const SYSTEM_FONT =
   '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
 
 const styles = {
-  area: { boxSizing: 'border-box', border: 0, outline: 0, background: 'none', resize: 'none', tabSize: 4 },
+  area: {
+    boxSizing: 'border-box',
+    border: 0,
+    outline: 0,
+    background: 'none',
+    resize: 'none',
+    tabSize: 4,
+  },
   // Padded to a readable column, so that the scroll bar stays at the window's edge.
   fill: {
     flex: 1,

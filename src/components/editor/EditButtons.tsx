@@ -1,7 +1,14 @@
 import { useRef, useState, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Day } from '../../domain/dates/day';
-import { dueDateAtCaret, indent, outdent, setDueDate, toggleCheckbox, type Command } from '../../domain/editor/commands';
+import {
+  dueDateAtCaret,
+  indent,
+  outdent,
+  setDueDate,
+  toggleCheckbox,
+  type Command,
+} from '../../domain/editor/commands';
 import { IconButton } from '../IconButton';
 import { measureAnchor, type Anchor } from '../overlay/anchor';
 import { DueDateMenu } from '../tasks/DueDateMenu';
@@ -22,9 +29,24 @@ export function EditButtons({ field, disabled }: Props) {
 
   return (
     <View style={styles.row}>
-      <IconButton icon="checkbox-marked-outline" label="Checkbox" disabled={disabled} onPress={() => run(toggleCheckbox)} />
-      <IconButton icon="format-indent-decrease" label="Outdent" disabled={disabled} onPress={() => run(outdent)} />
-      <IconButton icon="format-indent-increase" label="Indent" disabled={disabled} onPress={() => run(indent)} />
+      <IconButton
+        icon="checkbox-marked-outline"
+        label="Checkbox"
+        disabled={disabled}
+        onPress={() => run(toggleCheckbox)}
+      />
+      <IconButton
+        icon="format-indent-decrease"
+        label="Outdent"
+        disabled={disabled}
+        onPress={() => run(outdent)}
+      />
+      <IconButton
+        icon="format-indent-increase"
+        label="Indent"
+        disabled={disabled}
+        onPress={() => run(indent)}
+      />
       <IconButton
         ref={dateButton}
         icon="calendar-blank-outline"

@@ -11,7 +11,13 @@ const SETTLE_MS = 200;
 const LinkChip = memo(function LinkChip({ target }: { target: string }) {
   const follow = useFollowLink();
   return useIsResolved(target) ? (
-    <PillChip icon="file-document-outline" label={target} aria-label={`Open ${target}`} style={styles.chip} onPress={() => follow(target)} />
+    <PillChip
+      icon="file-document-outline"
+      label={target}
+      aria-label={`Open ${target}`}
+      style={styles.chip}
+      onPress={() => follow(target)}
+    />
   ) : (
     <PillChip
       icon="plus"
@@ -48,7 +54,13 @@ export function LinkStrip({ text, caret }: { text: string; caret: number }) {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0, width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
+  strip: {
+    flexGrow: 0,
+    flexShrink: 0,
+    width: '100%',
+    maxWidth: CONTENT_WIDTH,
+    alignSelf: 'center',
+  },
   chips: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
   chip: { maxWidth: 280 },
   unresolved: { borderStyle: 'dashed' },

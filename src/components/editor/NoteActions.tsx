@@ -23,10 +23,20 @@ export function NoteActions({ note }: { note: Note }) {
 
   return (
     <>
-      <IconButton icon="history" label="Version history" onPress={() => openHistory().catch(reportFailure)} />
-      <IconButton icon="export-variant" label="Export" onPress={() => requirePro('export', () => exportNote(note.id))} />
+      <IconButton
+        icon="history"
+        label="Version history"
+        onPress={() => openHistory().catch(reportFailure)}
+      />
+      <IconButton
+        icon="export-variant"
+        label="Export"
+        onPress={() => requirePro('export', () => exportNote(note.id))}
+      />
       <IconButton icon="trash-can-outline" label="Delete note" onPress={() => setDeleting(true)} />
-      {deleting && <DeleteNoteDialog note={note} onClose={() => setDeleting(false)} onConfirmed={goBack} />}
+      {deleting && (
+        <DeleteNoteDialog note={note} onClose={() => setDeleting(false)} onConfirmed={goBack} />
+      )}
     </>
   );
 }

@@ -30,8 +30,16 @@ export function NoteToolbar({ noteId, field, previewing }: Props) {
       <View style={styles.tools}>
         <EditButtons field={field} disabled={previewing} />
         <View style={styles.group}>
-          <IconButton icon="link-variant-plus" label="Add saved link" onPress={() => setDialog('link')} />
-          <IconButton icon="format-font" label="Font" onPress={() => requirePro('fonts', () => setDialog('font'))} />
+          <IconButton
+            icon="link-variant-plus"
+            label="Add saved link"
+            onPress={() => setDialog('link')}
+          />
+          <IconButton
+            icon="format-font"
+            label="Font"
+            onPress={() => requirePro('fonts', () => setDialog('font'))}
+          />
         </View>
       </View>
       <Suspense>

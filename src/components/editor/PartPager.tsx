@@ -37,8 +37,18 @@ export function PartPager({ text, shown, onShow }: Props) {
       ) : (
         <>
           <Button label="Show all" onPress={() => onShow({ start: 0, end: text.length })} />
-          <IconButton icon="chevron-left" label="Previous part" disabled={shown.start === 0} onPress={() => onShow(before)} />
-          <IconButton icon="chevron-right" label="Next part" disabled={shown.end === text.length} onPress={() => onShow(after)} />
+          <IconButton
+            icon="chevron-left"
+            label="Previous part"
+            disabled={shown.start === 0}
+            onPress={() => onShow(before)}
+          />
+          <IconButton
+            icon="chevron-right"
+            label="Next part"
+            disabled={shown.end === text.length}
+            onPress={() => onShow(after)}
+          />
         </>
       )}
     </View>

@@ -36,7 +36,11 @@ export function TitleField({ note, onSubmit }: { note: Note; onSubmit: () => voi
           void commit();
           onSubmit();
         }}
-        style={[styles.title, font.bold, { fontSize: font.fontSize + 10, color: colours.onSurface }]}
+        style={[
+          styles.title,
+          font.bold,
+          { fontSize: font.fontSize + 10, color: colours.onSurface },
+        ]}
       />
       <FieldError id={errorId} message={error} />
     </View>

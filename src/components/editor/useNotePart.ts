@@ -7,7 +7,11 @@ import type { Span } from '../../domain/tasks/inlineCode';
  * typing leaves alone; only a change from outside makes it look for its place again.
  */
 export function useNotePart(text: string, first: () => Span) {
-  const around = ({ start, end }: Span) => ({ text, head: text.slice(0, start), tail: text.slice(end) });
+  const around = ({ start, end }: Span) => ({
+    text,
+    head: text.slice(0, start),
+    tail: text.slice(end),
+  });
   const [held, hold] = useState(() => around(first()));
   let { head, tail } = held;
 

@@ -12,7 +12,11 @@ export function AbsentNote({ note }: { note: Note | undefined }) {
       {note ? (
         <EmptyState
           icon="file-hidden"
-          message={note.presence === 'deleted' ? 'This note was deleted.' : 'This note’s file has left the notes folder.'}
+          message={
+            note.presence === 'deleted'
+              ? 'This note was deleted.'
+              : 'This note’s file has left the notes folder.'
+          }
         >
           <Button kind="filled" label="Restore" onPress={() => restoreNote(note.id)} />
         </EmptyState>

@@ -25,7 +25,12 @@ export const NoteRow = memo(function NoteRow({ note, today, onDelete }: Props) {
   return (
     <SwipeToDelete onDelete={askToDelete}>
       <CardSurface testID="note-row" style={styles.card}>
-        <Touchable aria-label={note.title} accessibilityHint={note.excerpt} style={styles.main} onPress={() => openNote(note.id)}>
+        <Touchable
+          aria-label={note.title}
+          accessibilityHint={note.excerpt}
+          style={styles.main}
+          onPress={() => openNote(note.id)}
+        >
           <Text numberOfLines={1} style={[styles.title, { color: colours.onSurface }]}>
             {note.title}
           </Text>
@@ -50,7 +55,13 @@ export const NoteRow = memo(function NoteRow({ note, today, onDelete }: Props) {
 
 const styles = StyleSheet.create({
   card: { justifyContent: 'center' },
-  main: { gap: 2, paddingVertical: space.md, paddingLeft: space.lg, paddingRight: 52, borderRadius: radius.md },
+  main: {
+    gap: 2,
+    paddingVertical: space.md,
+    paddingLeft: space.lg,
+    paddingRight: 52,
+    borderRadius: radius.md,
+  },
   title: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
   facts: { fontSize: 12, lineHeight: 16 },
   menu: { position: 'absolute', right: space.xs },

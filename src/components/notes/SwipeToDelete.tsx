@@ -8,7 +8,13 @@ const STARTS_AT = 12;
 const ASKS_AT = 72;
 
 /** A swipe to the left uncovers a bin and, once let go, asks to delete. */
-export function SwipeToDelete({ onDelete, children }: { onDelete: () => void; children: ReactNode }) {
+export function SwipeToDelete({
+  onDelete,
+  children,
+}: {
+  onDelete: () => void;
+  children: ReactNode;
+}) {
   const colours = useColours();
   const [translateX] = useState(() => new Animated.Value(0));
   const [swiping, setSwiping] = useState(false);
@@ -19,7 +25,8 @@ export function SwipeToDelete({ onDelete, children }: { onDelete: () => void; ch
         ({ finished }) => finished && setSwiping(false),
       );
     return PanResponder.create({
-      onMoveShouldSetPanResponderCapture: (_, { dx, dy }) => dx < -STARTS_AT && -dx > 2 * Math.abs(dy),
+      onMoveShouldSetPanResponderCapture: (_, { dx, dy }) =>
+        dx < -STARTS_AT && -dx > 2 * Math.abs(dy),
       onPanResponderGrant: () => setSwiping(true),
       onPanResponderMove: (_, { dx }) => translateX.setValue(Math.min(dx, 0)),
       onPanResponderTerminationRequest: () => false,
@@ -39,16 +46,24 @@ export function SwipeToDelete({ onDelete, children }: { onDelete: () => void; ch
         </View>
       )}
       {/* A mouse would otherwise end its swipe with a click on the row. */}
-      <Animated.View style={{ transform: [{ translateX }], pointerEvents: swiping ? 'none' : 'auto' }}>
+      <Animated.View
+        style={{ transform: [{ translateX }], pointerEvents: swiping ? 'none' : 'auto' }}
+      >
         {children}
       </Animated.View>
     </View>
   );
 }
 
-const scrollsUpAndDown = Platform.OS === 'web' && ({ touchAction: 'pan-y', userSelect: 'none' } as ViewStyle);
+const scrollsUpAndDown =
+  Platform.OS === 'web' && ({ touchAction: 'pan-y', userSelect: 'none' } as ViewStyle);
 
 const styles = StyleSheet.create({
   frame: { marginBottom: space.sm },
-  bin: { alignItems: 'flex-end', justifyContent: 'center', paddingRight: space.xl, borderRadius: radius.md },
+  bin: {
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: space.xl,
+    borderRadius: radius.md,
+  },
 });

@@ -21,7 +21,10 @@ export function MarkdownPreview({ body, font, onTick }: Props) {
   const colours = useColours();
   const rows = useMemo(() => previewRows(toFieldText(body)), [body]);
   const sheets = useMemo(
-    () => ({ open: markdownStyles(font, colours, false), done: markdownStyles(font, colours, true) }),
+    () => ({
+      open: markdownStyles(font, colours, false),
+      done: markdownStyles(font, colours, true),
+    }),
     [font, colours],
   );
   return (
@@ -31,9 +34,15 @@ export function MarkdownPreview({ body, font, onTick }: Props) {
       data={rows}
       getItemType={(row) => (row.task ? 'task' : row.kind)}
       renderItem={({ item }) => (
-        <PreviewLine row={item} sheet={item.task?.done ? sheets.done : sheets.open} onTick={onTick} />
+        <PreviewLine
+          row={item}
+          sheet={item.task?.done ? sheets.done : sheets.open}
+          onTick={onTick}
+        />
       )}
-      ListEmptyComponent={<EmptyState message="Nothing to preview yet. Choose Edit and start writing." />}
+      ListEmptyComponent={
+        <EmptyState message="Nothing to preview yet. Choose Edit and start writing." />
+      }
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.page}
     />

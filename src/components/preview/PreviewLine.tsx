@@ -41,7 +41,9 @@ export function PreviewLine({ row, sheet, onTick }: Props) {
           style={styles.box}
         />
       ) : (
-        marker && <Text style={[sheet.textgroup, styles.marker]}>{/\d/.test(marker) ? marker : '•'}</Text>
+        marker && (
+          <Text style={[sheet.textgroup, styles.marker]}>{/\d/.test(marker) ? marker : '•'}</Text>
+        )
       )}
       <View style={[styles.content, { paddingVertical: padding }]}>
         {kind === 'code' ? (

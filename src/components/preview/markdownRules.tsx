@@ -50,7 +50,12 @@ const heading =
   (level: number): RenderFunction =>
   // eslint-disable-next-line react/display-name -- A render rule, not a component.
   (node, children, _parents, styles) => (
-    <Text key={node.key} role="heading" aria-level={2} style={[styles.textgroup, styles[`heading${level}`]]}>
+    <Text
+      key={node.key}
+      role="heading"
+      aria-level={2}
+      style={[styles.textgroup, styles[`heading${level}`]]}
+    >
       {children}
     </Text>
   );
@@ -68,7 +73,12 @@ export const markdownRules: RenderRules = {
   textgroup: (node, children, [parent], styles) => (
     <Text
       key={node.key}
-      style={!parent?.type.startsWith('heading') && [styles.textgroup, parent?.type === 'th' && styles.strong]}
+      style={
+        !parent?.type.startsWith('heading') && [
+          styles.textgroup,
+          parent?.type === 'th' && styles.strong,
+        ]
+      }
     >
       {children}
     </Text>

@@ -11,8 +11,18 @@ export function markdownStyles(font: NoteFont, colours: Palette, done: boolean) 
     lineHeight: lineHeight + larger,
     paddingTop: space.sm,
   });
-  const code = { fontFamily: CODE_FONT_FAMILY, fontSize: 14, backgroundColor: colours.surfaceVariant };
-  const block = { ...code, color: colours.onSurface, lineHeight: 21, padding: space.md, borderRadius: radius.sm };
+  const code = {
+    fontFamily: CODE_FONT_FAMILY,
+    fontSize: 14,
+    backgroundColor: colours.surfaceVariant,
+  };
+  const block = {
+    ...code,
+    color: colours.onSurface,
+    lineHeight: 21,
+    padding: space.md,
+    borderRadius: radius.sm,
+  };
   const line = { borderColor: colours.outlineVariant };
   const cell = { flex: 1, minWidth: 96, padding: space.sm };
   return {

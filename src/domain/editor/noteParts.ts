@@ -22,5 +22,8 @@ export function partsOf(text: string): Span[] {
 }
 
 export function partIndexAt(parts: readonly Span[], offset: number): number {
-  return Math.max(0, parts.findLastIndex((part) => part.start <= offset));
+  return Math.max(
+    0,
+    parts.findLastIndex((part) => part.start <= offset),
+  );
 }

@@ -17,7 +17,9 @@ const GROUP_SIZE = 300;
  */
 export function* layOut({ nodes, edges }: NoteGraph): Generator<void, void> {
   const isNew = nodes.map((node) => Number.isNaN(node.x));
-  const simulation = forceSimulation(nodes).stop().alphaDecay(1 - 0.001 ** (1 / TICKS));
+  const simulation = forceSimulation(nodes)
+    .stop()
+    .alphaDecay(1 - 0.001 ** (1 / TICKS));
   nodes.forEach((node, position) => {
     if (!isNew[position]) return;
     node.x *= SPREAD;
@@ -33,7 +35,9 @@ export function* layOut({ nodes, edges }: NoteGraph): Generator<void, void> {
     .force('y', forceY().strength(PULL_TO_CENTRE));
   const random = simulation.randomSource();
   const groupCount = Math.ceil(nodes.length / GROUP_SIZE);
-  const repel = forceManyBody().strength(-REPULSION * groupCount).distanceMin(10 * groupCount);
+  const repel = forceManyBody()
+    .strength(-REPULSION * groupCount)
+    .distanceMin(10 * groupCount);
 
   while (simulation.alpha() > simulation.alphaMin()) {
     const groups = Array.from({ length: groupCount }, (): GraphNode[] => []);

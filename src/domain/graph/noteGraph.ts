@@ -26,7 +26,13 @@ export function buildGraph(
   idOfTitle: (key: string) => string | undefined,
 ): NoteGraph {
   const positions = new Map(notes.map((note, position) => [note.id, position]));
-  const nodes = notes.map(({ id, title }): GraphNode => ({ id, title, neighbours: [], x: NaN, y: NaN }));
+  const nodes = notes.map(({ id, title }): GraphNode => ({
+    id,
+    title,
+    neighbours: [],
+    x: NaN,
+    y: NaN,
+  }));
   const edges: GraphEdge[] = [];
   const joined = new Set<number>();
   notes.forEach((note, from) => {

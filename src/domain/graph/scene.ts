@@ -21,7 +21,12 @@ export interface Scene {
 }
 
 /** The part of a graph that falls in an area. The best-linked notes are named where there is room. */
-export function sceneOf({ nodes, edges }: NoteGraph, camera: Camera, area: Size, view: Size): Scene {
+export function sceneOf(
+  { nodes, edges }: NoteGraph,
+  camera: Camera,
+  area: Size,
+  view: Size,
+): Scene {
   const within = ({ x, y }: Point, { width, height }: Size) =>
     Math.abs(x) <= width / 2 && Math.abs(y) <= height / 2;
   const text = ({ x, y }: Point) => `${Math.round(x)} ${Math.round(y)}`;

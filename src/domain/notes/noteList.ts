@@ -7,7 +7,9 @@ export function isListed({ presence, dailyDate, excerpt, seen }: Note): boolean 
 
 /** The notes to show, most recently changed first. */
 export function listNotes(notes: ReadonlyMap<string, Note>): Note[] {
-  return [...notes.values()].filter(isListed).sort((a, b) => b.updatedAt - a.updatedAt || (a.id < b.id ? -1 : 1));
+  return [...notes.values()]
+    .filter(isListed)
+    .sort((a, b) => b.updatedAt - a.updatedAt || (a.id < b.id ? -1 : 1));
 }
 
 export function isUntitled({ title }: Note): boolean {

@@ -32,14 +32,22 @@ export function NoteScreen({ route: { params } }: ScreenProps<'Note'>) {
   };
   const actions = (
     <>
-      <Button icon={previewing ? 'pencil-outline' : 'eye-outline'} label={previewing ? 'Edit' : 'Preview'} onPress={togglePreview} />
+      <Button
+        icon={previewing ? 'pencil-outline' : 'eye-outline'}
+        label={previewing ? 'Edit' : 'Preview'}
+        onPress={togglePreview}
+      />
       <NoteActions note={note} />
     </>
   );
 
   // The field shrinks to fit above the keyboard, and then keeps its own caret in view.
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={[styles.fill, { backgroundColor }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={[styles.fill, { backgroundColor }]}
+    >
       <Screen back wide title={note.title} heading={<View />} actions={actions}>
         <TitleField note={note} onSubmit={() => field.current?.focus()} />
         <View style={previewing ? styles.hidden : styles.fill}>
