@@ -8,6 +8,7 @@ import { IconButton } from './IconButton';
 
 export interface ScreenHeaderProps {
   title: string;
+  subtitle?: string;
   /** Drawn in place of the title's text. */
   heading?: ReactNode;
   /** Shows Back, for a screen above the tabs. The tabs show Search instead. */
@@ -15,7 +16,7 @@ export interface ScreenHeaderProps {
   actions?: ReactNode;
 }
 
-export function ScreenHeader({ title, heading, back, actions }: ScreenHeaderProps) {
+export function ScreenHeader({ title, subtitle, heading, back, actions }: ScreenHeaderProps) {
   const colours = useColours();
   const { top } = useSafeAreaInsets();
   const paint = { backgroundColor: colours.surface, borderColor: colours.outlineVariant };
@@ -32,6 +33,11 @@ export function ScreenHeader({ title, heading, back, actions }: ScreenHeaderProp
             style={[styles.title, { color: colours.onSurface }]}
           >
             {title}
+          </Text>
+        )}
+        {subtitle && (
+          <Text numberOfLines={1} style={[styles.subtitle, { color: colours.onSurfaceVariant }]}>
+            {subtitle}
           </Text>
         )}
       </View>
@@ -51,4 +57,5 @@ const styles = StyleSheet.create({
   heading: { flex: 1, minHeight: 56, justifyContent: 'center', paddingHorizontal: space.xs },
   inset: { paddingLeft: space.md },
   title: { fontSize: 20, fontWeight: '700' },
+  subtitle: { fontSize: 13 },
 });

@@ -1,18 +1,26 @@
-import { lazy, type ComponentType } from 'react';
+import { useEffect, useState, type ComponentType } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
 import { Loading } from '../components/Loading';
 import { Screen } from '../components/Screen';
 import { useStatusStore } from '../store/statusStore';
 
-/** A screen whose code is fetched when it is first opened, and that waits for the workspace. */
+/**
+ * A screen whose code is fetched when it is first opened, and that waits for the workspace.
+ * React's `lazy` would hold its spinner for 300 ms, and would never retry a failed fetch.
+ */
 export function lazyScreen<Props extends object>(load: () => Promise<ComponentType<Props>>) {
-  return lazy(async () => {
-    const Content = await load();
-    function WhenLoaded(props: Props) {
-      const loaded = useStatusStore((status) => status.loaded);
-      const failed = useStatusStore((status) => status.openError !== null);
-      if (loaded) return <Content {...props} />;
-      return failed ? <Screen title="Notes Habit Tracker" /> : <Loading />;
-    }
-    return { default: WhenLoaded };
-  });
+  let fetched: { Content: ComponentType<Props> } | undefined;
+
+  return function LazyScreen(props: Props) {
+    const [code, setCode] = useState(fetched);
+    const { showBoundary } = useErrorBoundary();
+    const loaded = useStatusStore((status) => status.loaded);
+    const failed = useStatusStore((status) => status.openError !== null);
+    useEffect(() => {
+      if (!code) load().then((Content) => setCode((fetched = { Content })), showBoundary);
+    }, [code, showBoundary]);
+
+    if (failed) return <Screen title="Notes Habit Tracker" />;
+    return code && loaded ? <code.Content {...props} /> : <Loading />;
+  };
 }

@@ -6,6 +6,7 @@ import type { StackRoutes, TabName } from './routes';
 type AnyScreen = ComponentType<never>;
 
 export const tabScreens: Partial<Record<TabName, AnyScreen>> = {
+  Today: lazyScreen(async () => (await import('../screens/today/TodayScreen')).TodayScreen),
   Notes: lazyScreen(async () => (await import('../screens/notes/NotesScreen')).NotesScreen),
   Habits: lazyScreen(async () => (await import('../screens/habits/HabitsScreen')).HabitsScreen),
   More: lazyScreen(async () => (await import('../screens/more/MoreScreen')).MoreScreen),

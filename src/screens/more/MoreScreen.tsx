@@ -6,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useProGate } from '../../hooks/useProGate';
 import { navigate } from '../../navigation/navigationRef';
+import { exportAllNotes } from '../../store/exportActions';
 
 const onward = <Icon name="chevron-right" />;
 
@@ -28,6 +29,13 @@ export function MoreScreen() {
             detail="Web pages to come back to"
             trailing={onward}
             onPress={() => navigate('SavedLinks')}
+          />
+          <ListRow
+            icon="export-variant"
+            title="Export all"
+            detail="Every note in one Markdown file"
+            trailing={!isPro && <ProBadge />}
+            onPress={() => requirePro('export', exportAllNotes)}
           />
         </CardSurface>
       </Section>
