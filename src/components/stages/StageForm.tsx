@@ -4,9 +4,8 @@ import { Text } from 'react-native-paper';
 import type { Stage } from '../../domain/board/stageSchema';
 import { space, TOUCH_TARGET } from '../../theme/metrics';
 import { Button } from '../Button';
-import { ConfirmDialog } from '../ConfirmDialog';
+import { FormSheet } from '../FormSheet';
 import { SegmentedControl } from '../SegmentedControl';
-import { Sheet } from '../Sheet';
 import { TextField } from '../TextField';
 import { TickMark } from '../TickBox';
 import { Touchable } from '../Touchable';
@@ -21,45 +20,36 @@ const ORDERS = [
 
 /** One stage's settings. Without a stage, it adds one. */
 export function StageForm({ stage, onClose }: { stage?: Stage; onClose: () => void }) {
-  const { fields, errors, changed, change, save } = useStageForm(stage, onClose);
-  const [asking, setAsking] = useState<'delete' | 'discard' | null>(null);
-  const stopAsking = () => setAsking(null);
-
-  const footer = (
-    <>
-      {stage && (
-        <Button label="Delete stage" onPress={() => setAsking('delete')} style={styles.apart} />
-      )}
-      <Button label="Cancel" onPress={onClose} />
-      <Button label="Save" kind="filled" onPress={save} />
-    </>
-  );
+  const form = useStageForm(stage, onClose);
+  const { values, errors, set, submit } = form;
+  const [deleting, setDeleting] = useState(false);
   return (
-    <Sheet
+    // A refused save is nearly always a name that is taken, so it shows beside the name.
+    <FormSheet
       title={stage ? 'Edit stage' : 'New stage'}
-      footer={footer}
-      onClose={changed ? () => setAsking('discard') : onClose}
+      form={{ ...form, errors: {} }}
+      onClose={onClose}
     >
       <TextField
         label="Name"
         autoFocus={!stage}
-        value={fields.name}
-        error={errors.name}
-        onChangeText={(name) => change({ name })}
-        onSubmitEditing={save}
+        value={values.name}
+        error={errors.name ?? errors.form}
+        onChangeText={(name) => set('name', name)}
+        onSubmitEditing={submit}
       />
       <View style={styles.field}>
         <Text variant="labelLarge">Colour</Text>
-        <ColourChoice value={fields.colour} onChange={(colour) => change({ colour })} />
+        <ColourChoice value={values.colour} onChange={(colour) => set('colour', colour)} />
       </View>
       <TextField
         label="Card limit (warns, never blocks)"
         placeholder="No limit"
         inputMode="numeric"
-        value={fields.limit}
+        value={values.limit}
         error={errors.limit}
-        onChangeText={(limit) => change({ limit })}
-        onSubmitEditing={save}
+        onChangeText={(limit) => set('limit', limit)}
+        onSubmitEditing={submit}
       />
       <View style={styles.field}>
         <Text variant="labelLarge">Order</Text>
@@ -67,39 +57,36 @@ export function StageForm({ stage, onClose }: { stage?: Stage; onClose: () => vo
           role="radio"
           label="Order"
           options={ORDERS}
-          value={fields.order}
-          onChange={(order) => change({ order })}
+          value={values.order}
+          onChange={(order) => set('order', order)}
         />
       </View>
       <Touchable
         role="checkbox"
-        aria-checked={fields.collapsed}
-        onPress={() => change({ collapsed: !fields.collapsed })}
+        aria-checked={values.collapsed}
+        onPress={() => set('collapsed', !values.collapsed)}
         style={styles.check}
       >
-        <TickMark checked={fields.collapsed} />
+        <TickMark checked={values.collapsed} />
         <Text variant="bodyLarge">Collapsed</Text>
       </Touchable>
-      {asking === 'delete' && stage && (
-        <DeleteStageDialog stage={stage} onDeleted={onClose} onCancel={stopAsking} />
-      )}
-      {asking === 'discard' && (
-        <ConfirmDialog
-          title="Discard changes?"
-          message="This stage’s changes have not been saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          destructive
-          onConfirm={onClose}
-          onCancel={stopAsking}
+      {stage && (
+        <Button
+          label="Delete stage"
+          icon="trash-can-outline"
+          onPress={() => setDeleting(true)}
+          style={styles.delete}
         />
       )}
-    </Sheet>
+      {stage && deleting && (
+        <DeleteStageDialog stage={stage} onDeleted={onClose} onCancel={() => setDeleting(false)} />
+      )}
+    </FormSheet>
   );
 }
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  apart: { marginRight: 'auto' },
+  delete: { alignSelf: 'flex-start', marginLeft: -space.md, marginTop: -space.md },
   check: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: space.md },
 });

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import type { Stage } from '../../domain/board/stageSchema';
 import { useTasksStore } from '../../store/tasksStore';
 import { space } from '../../theme/metrics';
-import { useColours } from '../../theme/useColours';
 import { Button } from '../Button';
 import { FieldError } from '../FieldError';
+import { Hint } from '../Hint';
 import { Sheet } from '../Sheet';
 import { StageForm } from './StageForm';
 import { StageRow } from './StageRow';
@@ -15,7 +14,6 @@ import { useRowDrag } from './useRowDrag';
 import { useStageMove } from './useStageMove';
 
 export function StageListSheet({ onClose }: { onClose: () => void }) {
-  const color = useColours().onSurfaceVariant;
   const stages = useTasksStore((state) => state.stages);
   const countOf = useCardCounts();
   const [editing, setEditing] = useState<{ stage?: Stage }>();
@@ -39,9 +37,9 @@ export function StageListSheet({ onClose }: { onClose: () => void }) {
       onClose={onClose}
     >
       <ScrollView scrollEnabled={lifted === null} style={styles.scroll}>
-        <Text variant="bodyMedium" style={[styles.hint, { color }]}>
+        <Hint style={styles.hint}>
           Moving a card into the last stage ticks its box. Choose a stage to change or delete it.
-        </Text>
+        </Hint>
         <View role="list" onLayout={measureList}>
           {stages.map((stage, index) => (
             <StageRow

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 import { hasMarkup, textRuns, type TextRun } from '../../domain/tasks/inlineMarkdown';
-import { openWebPage } from '../../platform/webPage';
 import { useColours } from '../../theme/useColours';
+import { TextLink } from './TextLink';
 
 /** More than any clamped line can show; the rest is never laid out. */
 const CHARACTERS_PER_LINE = 200;
@@ -11,32 +11,29 @@ interface Props extends Omit<TextProps, 'children'> {
   text: string;
   done?: boolean;
   /** Makes links followable. Leave it out inside something that is itself pressed. */
-  onFollowLink?: (target: string) => void;
+  followLinks?: boolean;
 }
 
 /** A task's text, with its inline Markdown and links drawn. */
 export const TaskText = memo(function TaskText(props: Props) {
-  const { text, done, onFollowLink, style, ...rest } = props;
+  const { text, done, followLinks, style, ...rest } = props;
   const colours = useColours();
   const shown = rest.numberOfLines ? text.slice(0, rest.numberOfLines * CHARACTERS_PER_LINE) : text;
 
-  const draw = (run: TextRun, index: number) => {
-    const { note, url } = run;
-    const follow =
-      onFollowLink && (note ? () => onFollowLink(note) : url && (() => openWebPage(url)));
-    return (
-      <Text
-        key={index}
-        {...(follow ? { role: 'link', onPress: follow } : null)}
-        style={[
-          run.bold && styles.bold,
-          run.italic && styles.italic,
-          run.struck && styles.struck,
-          run.code && [styles.code, { backgroundColor: colours.surfaceVariant }],
-          Boolean(note ?? url) && [styles.link, { color: colours.primary }],
-        ]}
-      >
-        {run.text}
+  const draw = ({ text, note, url, bold, italic, struck, code }: TextRun, index: number) => {
+    const look = [
+      bold && styles.bold,
+      italic && styles.italic,
+      struck && styles.struck,
+      code && [styles.code, { backgroundColor: colours.surfaceVariant }],
+    ];
+    return (note ?? url) ? (
+      <TextLink key={index} note={note} url={url} followable={followLinks} style={look}>
+        {text}
+      </TextLink>
+    ) : (
+      <Text key={index} style={look}>
+        {text}
       </Text>
     );
   };
@@ -55,5 +52,4 @@ const styles = StyleSheet.create({
   italic: { fontStyle: 'italic' },
   struck: { textDecorationLine: 'line-through' },
   code: { fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace', fontSize: 13 },
-  link: { textDecorationLine: 'underline' },
 });

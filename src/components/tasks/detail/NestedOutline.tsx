@@ -18,12 +18,12 @@ function OutlineLine({ line, taskId }: { line: string; taskId: string | undefine
   const marginLeft = Math.min(marginAt(line, 0).indents[0]!, MAX_INDENT) * space.sm;
   if (!subtask) {
     const text = line.trim().replace(/^[-*+] /, '• ');
-    return <TaskText selectable text={text} style={[styles.note, { marginLeft }]} />;
+    return <TaskText followLinks selectable text={text} style={[styles.note, { marginLeft }]} />;
   }
   return (
     <View style={[styles.subtask, { marginLeft: marginLeft - space.md }]}>
       <TaskTickBox task={subtask} />
-      <TaskText text={subtask.text} done={subtask.done} style={styles.text} />
+      <TaskText followLinks text={subtask.text} done={subtask.done} style={styles.text} />
       {subtask.dueDate && <DueChip dueDate={subtask.dueDate} done={subtask.done} />}
     </View>
   );

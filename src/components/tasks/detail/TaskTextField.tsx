@@ -5,6 +5,7 @@ import { setTaskText } from '../../../store/boardActions';
 import { space } from '../../../theme/metrics';
 import { TextField } from '../../TextField';
 import { TaskTickBox } from '../TaskTickBox';
+import { TaskLinks } from './TaskLinks';
 import { useSavedField } from './useSavedField';
 
 const AUTOSAVE_MS = 1000;
@@ -42,6 +43,7 @@ export function TaskTextField({ task }: { task: Task }) {
           onSubmitEditing={() => void flush()}
           onBlur={() => void finish()}
         />
+        <TaskLinks text={task.text} />
       </View>
     </View>
   );
