@@ -1,0 +1,31 @@
+import { StyleSheet, Text } from 'react-native';
+import { LANE_MARGIN } from '../../domain/board/laneLayout';
+import { useBoardStore } from '../../store/boardStore';
+import { radius, space } from '../../theme/metrics';
+import { useColours } from '../../theme/useColours';
+
+/** Says how to make a task, above columns that have none. */
+export function EmptyBoardHint() {
+  const { primaryContainer: backgroundColor, onPrimaryContainer: color } = useColours();
+  const empty = useBoardStore(({ live, columns }) => live && columns.every(({ total }) => !total));
+  const hiding = useBoardStore(({ hiddenKeys }) => hiddenKeys.length > 0);
+  if (!empty) return null;
+  return (
+    <Text style={[styles.hint, { backgroundColor, color }]}>
+      {'Type “-\u00a0[\u00a0]” and some words in any note to make a task, or press + on a column.'}
+      {hiding && ' Hidden notes are listed in the board menu.'}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: {
+    marginHorizontal: LANE_MARGIN,
+    marginBottom: space.sm,
+    padding: space.md,
+    borderRadius: radius.md,
+    overflow: 'hidden',
+    fontSize: 15,
+    lineHeight: 21,
+  },
+});

@@ -1,0 +1,58 @@
+import { StyleSheet, Text, View } from 'react-native';
+import type { BoardCard } from '../../../domain/board/boardCard';
+import { cardName } from '../../../domain/board/boardWords';
+import { followLink } from '../../../hooks/useFollowLink';
+import { space } from '../../../theme/metrics';
+import { useColours } from '../../../theme/useColours';
+import { DueChip } from '../../tasks/DueChip';
+import { TaskText } from '../../tasks/TaskText';
+import { SourceLink } from './SourceLink';
+
+interface Props {
+  card: BoardCard;
+  tabIndex: 0 | -1;
+}
+
+/** What a card says: whose sub-task it is, its text, its date, its sub-tasks and its note. */
+export function CardFace({ card, tabIndex }: Props) {
+  const { task, parentText, subTasks, subTasksDone } = card;
+  const muted = { color: useColours().onSurfaceVariant };
+  return (
+    <>
+      {parentText !== null && (
+        <Text numberOfLines={1} style={[styles.small, styles.beside, muted]}>
+          {`↳ ${cardName(parentText)}`}
+        </Text>
+      )}
+      <TaskText
+        text={task.text}
+        done={task.done}
+        numberOfLines={4}
+        onFollowLink={followLink}
+        style={styles.beside}
+      />
+      <View style={styles.facts}>
+        {task.dueDate && <DueChip dueDate={task.dueDate} done={task.done} />}
+        {subTasks > 0 && (
+          <Text style={[styles.small, styles.progress, muted]}>{`${subTasksDone}/${subTasks}`}</Text>
+        )}
+        <SourceLink task={task} title={card.noteTitle} tabIndex={tabIndex} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Clear of the menu button.
+  beside: { marginRight: space.xl },
+  small: { fontSize: 12, lineHeight: 20 },
+  progress: { fontWeight: '700', fontVariant: ['tabular-nums'] },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    columnGap: space.sm,
+    rowGap: space.xs,
+    marginTop: 6,
+  },
+});

@@ -1,0 +1,60 @@
+import type { Column } from '../../../domain/board/columns';
+import { selectCards, startSelecting } from '../../../store/boardSelectionStore';
+import { updateStage } from '../../../store/stageActions';
+import { reportFailure } from '../../../store/session';
+import type { MenuItem } from '../../ActionMenu';
+import { openPanel } from '../panels';
+
+export function changeStage(...args: Parameters<typeof updateStage>): void {
+  updateStage(...args).catch(reportFailure);
+}
+
+export function columnMenuItems({ stage, cards }: Column): MenuItem[] {
+  const stageId = stage.id;
+  return [
+    {
+      label: 'Edit stage',
+      icon: 'pencil-outline',
+      run: () => openPanel({ kind: 'stages', stageId }),
+    },
+    {
+      label: 'Collapse',
+      icon: 'arrow-collapse-horizontal',
+      run: () => changeStage(stageId, { collapsed: true }),
+    },
+    {
+      label: 'Select all',
+      icon: 'checkbox-multiple-marked-outline',
+      disabled: cards.length === 0,
+      run: () => {
+        startSelecting();
+        selectCards(cards.map((card) => card.task.id));
+      },
+    },
+    {
+      section: 'Order',
+      label: 'Manual',
+      icon: 'drag',
+      checked: stage.order === 'manual',
+      run: () => changeStage(stageId, { order: 'manual' }),
+    },
+    {
+      label: 'By due date',
+      icon: 'sort-calendar-ascending',
+      checked: stage.order === 'due',
+      run: () => changeStage(stageId, { order: 'due' }),
+    },
+    {
+      section: true,
+      label: 'Add or reorder stages',
+      icon: 'view-column-outline',
+      run: () => openPanel({ kind: 'stages' }),
+    },
+    {
+      label: 'Delete stage',
+      icon: 'trash-can-outline',
+      destructive: true,
+      run: () => openPanel({ kind: 'stages', stageId, intent: 'delete' }),
+    },
+  ];
+}

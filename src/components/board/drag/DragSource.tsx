@@ -1,0 +1,63 @@
+import { useMemo, type ReactNode, type RefObject } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, PointerType, type PanGesture } from 'react-native-gesture-handler';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { cancelDrag, dragBy, dropCard, HOLD_MS, liftCard, PULL_DISTANCE } from './dragController';
+import { translation } from './Floating';
+
+export interface DragSourceProps {
+  stageId: string;
+  ref: RefObject<View | null>;
+  /** The column's list. */
+  children: ReactNode;
+}
+
+const NOWHERE = { x: 0, y: 0, absoluteX: 0, absoluteY: 0 };
+
+function follow(pan: PanGesture, stageId: string, down: SharedValue<typeof NOWHERE>) {
+  return pan
+    .maxPointers(1)
+    .onBegin(({ x, y, absoluteX, absoluteY }) => {
+      'worklet';
+      down.set({ x, y, absoluteX, absoluteY });
+    })
+    .onStart(() => {
+      'worklet';
+      translation.set({ x: 0, y: 0 });
+      scheduleOnRN(liftCard, stageId, { x: down.get().x, y: down.get().y });
+    })
+    .onUpdate(({ absoluteX, absoluteY }) => {
+      'worklet';
+      // From window coordinates, because the list itself slides when the columns scroll.
+      const moved = { x: absoluteX - down.get().absoluteX, y: absoluteY - down.get().absoluteY };
+      translation.set(moved);
+      scheduleOnRN(dragBy, moved.x, moved.y);
+    })
+    .onEnd((_event, released) => {
+      'worklet';
+      if (released) scheduleOnRN(dropCard);
+      else scheduleOnRN(cancelDrag);
+    });
+}
+
+/**
+ * Starts drags from one column. A finger or a pen has to rest first, since both also scroll; a mouse
+ * pulls at once. The lifted card follows on the UI thread.
+ */
+export function DragSource({ stageId, ref, children }: DragSourceProps) {
+  const down = useSharedValue(NOWHERE);
+  const gesture = useMemo(() => {
+    const hold = Gesture.Pan().activateAfterLongPress(HOLD_MS).withTestId(`hold-${stageId}`);
+    const pull = Gesture.Pan()
+      .minDistance(PULL_DISTANCE)
+      .onTouchesDown((event, state) => {
+        'worklet';
+        if (event.pointerType !== PointerType.MOUSE) state.fail();
+      });
+    return Gesture.Race(follow(hold, stageId, down), follow(pull, stageId, down));
+  }, [stageId, down]);
+  return <GestureDetector gesture={gesture}><View ref={ref} collapsable={false} testID={`cards-${stageId}`} style={styles.fill}>{children}</View></GestureDetector>;
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,52 @@
+import { useLayoutEffect, useMemo, useSyncExternalStore } from 'react';
+import { Dimensions, Platform } from 'react-native';
+import type { BoardCard } from '../../../domain/board/boardCard';
+import { offsetsOf, resizeRow, rowsBetween, topOf } from '../../../domain/board/rowLayout';
+import type { Offsets } from '../../../domain/board/rowLayout';
+import type { Scroller } from './Scroller';
+
+/** A card of one line and the space under it. */
+const USUAL_HEIGHT = 78;
+const MAX_OVERSCAN = 600;
+/** Under the last card, so that it can scroll clear of the snackbar. */
+export const END_SPACE = 72;
+
+/** The height of each row when it was last drawn, by task id. */
+const heights = new Map<string, number>();
+
+function rangeOf(offsets: Offsets, scroller: Scroller): string {
+  const viewport = scroller.viewport || Dimensions.get('window').height;
+  const top = Math.max(0, Math.min(scroller.position, topOf(offsets, Infinity) + END_SPACE - viewport));
+  // A list at rest at its top draws no more than shows, which is what a filter key waits for.
+  const overscan = Math.min(MAX_OVERSCAN, top);
+  const { start, end } = rowsBetween(offsets, top - overscan, top + viewport + overscan);
+  return `${start} ${end}`;
+}
+
+/**
+ * Which cards of a column to draw. They are laid out in the normal flow between two spacers, so they
+ * paint in the right place at once; measuring them afterwards only refines the offsets.
+ */
+export function useCardWindow(cards: readonly BoardCard[], scroller: Scroller) {
+  const offsets = useMemo(
+    () => offsetsOf(cards, (card) => heights.get(card.task.id) ?? USUAL_HEIGHT),
+    [cards],
+  );
+  useLayoutEffect(() => scroller.setContent(topOf(offsets, Infinity) + END_SPACE), [offsets, scroller]);
+  const range = useSyncExternalStore(scroller.subscribe, () => rangeOf(offsets, scroller));
+  const [start = 0, end = 0] = range.split(' ').map(Number);
+
+  function measure(taskId: string, index: number, height: number) {
+    if (height === 0) return;
+    heights.set(taskId, height);
+    const growth = resizeRow(offsets, index, height);
+    if (growth === 0) return;
+    scroller.setContent(topOf(offsets, Infinity) + END_SPACE);
+    // A row above the view pushed the rest down. On a phone, correcting that would stop a fling.
+    const above = topOf(offsets, index + 1) - growth <= scroller.position;
+    if (above && Platform.OS === 'web') scroller.scrollTo(scroller.position + growth);
+    else scroller.refresh();
+  }
+
+  return { offsets, start, end, measure };
+}

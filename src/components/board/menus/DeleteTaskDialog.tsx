@@ -1,0 +1,27 @@
+import { cardName } from '../../../domain/board/boardWords';
+import { deleteTask } from '../../../store/boardActions';
+import { useNote } from '../../../store/notesStore';
+import { useTask } from '../../../store/tasksStore';
+import { ConfirmDialog } from '../../ConfirmDialog';
+import { closePanel } from '../panels';
+
+export function DeleteTaskDialog({ taskId, nestedLines }: { taskId: string; nestedLines: number }) {
+  const task = useTask(taskId);
+  const note = useNote(task?.noteId ?? '');
+  if (!task || !note) return null;
+  const nested =
+    nestedLines === 0 ? '' : ` and its ${nestedLines} nested ${nestedLines === 1 ? 'line' : 'lines'}`;
+  return (
+    <ConfirmDialog
+      destructive
+      title="Delete task?"
+      message={`This removes “${cardName(task.text)}”${nested} from ${note.title}.`}
+      confirmLabel="Delete"
+      onCancel={closePanel}
+      onConfirm={() => {
+        closePanel();
+        void deleteTask(taskId);
+      }}
+    />
+  );
+}

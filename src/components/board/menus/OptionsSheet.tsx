@@ -1,0 +1,71 @@
+import { StyleSheet, Text, View } from 'react-native';
+import { parseHiddenKey } from '../../../domain/board/hiddenSources';
+import { setHidden } from '../../../store/boardActions';
+import { useBoardStore } from '../../../store/boardStore';
+import { useNotesStore } from '../../../store/notesStore';
+import { space } from '../../../theme/metrics';
+import { useColours } from '../../../theme/useColours';
+import { Button } from '../../Button';
+import { Icon } from '../../Icon';
+import { SectionLabel } from '../../SectionLabel';
+import { Sheet } from '../../Sheet';
+import { closePanel } from '../panels';
+import { FoldSwitch } from './FoldSwitch';
+import { SourcePicker } from './SourcePicker';
+
+function HiddenRow({ hiddenKey }: { hiddenKey: string }) {
+  const color = useColours().onSurface;
+  const { kind, name } = parseHiddenKey(hiddenKey);
+  const note = useNotesStore(({ notes }) => notes.get(name));
+  if (kind === 'note' && note?.presence !== 'present') return null;
+  const title = kind === 'note' ? note?.title : name;
+  return (
+    <View style={styles.row}>
+      <Icon name={kind === 'note' ? 'note-text-outline' : 'folder-outline'} />
+      <Text numberOfLines={2} style={[styles.title, { color }]}>
+        {title}
+      </Text>
+      <Button
+        label="Show"
+        aria-label={`Show ${title}`}
+        onPress={() => void setHidden(hiddenKey, false)}
+      />
+    </View>
+  );
+}
+
+export function OptionsSheet() {
+  const color = useColours().onSurfaceVariant;
+  const hiddenKeys = useBoardStore((state) => state.hiddenKeys);
+  return (
+    <Sheet
+      title="Board options"
+      onClose={closePanel}
+      footer={<Button kind="filled" label="Done" onPress={closePanel} />}
+    >
+      <FoldSwitch />
+      <SectionLabel>Hidden from the board</SectionLabel>
+      <Text style={{ color }}>
+        Keep shopping lists and templates off the board. Their tasks stay in the list.
+      </Text>
+      {hiddenKeys.length > 0 && (
+        <View>
+          {hiddenKeys.map((key) => (
+            <HiddenRow key={key} hiddenKey={key} />
+          ))}
+        </View>
+      )}
+      <SourcePicker
+        withFolders
+        label="Find a note or folder to hide"
+        verb="Hide"
+        onPick={({ key }) => void setHidden(key, true)}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.lg, paddingLeft: space.sm },
+  title: { flex: 1, fontSize: 16 },
+});

@@ -1,0 +1,70 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { cardSources, sourcesNamed, type CardSource } from '../../../domain/board/cardSources';
+import { useBoardStore } from '../../../store/boardStore';
+import { useNotesStore } from '../../../store/notesStore';
+import { useTasksStore } from '../../../store/tasksStore';
+import { space } from '../../../theme/metrics';
+import { useColours } from '../../../theme/useColours';
+import { Icon } from '../../Icon';
+import { ListRow } from '../../ListRow';
+import { TextField } from '../../TextField';
+
+/** The field finds the rest. */
+const SHOWN = 8;
+
+interface Props {
+  label: string;
+  withFolders?: boolean;
+  /** Goes before each name for a screen reader, to say what a press does. */
+  verb: string;
+  chosenNoteId?: string | null;
+  onPick: (source: CardSource) => void;
+}
+
+/** Finds one of the notes, or folders, that have cards on the board. */
+export function SourcePicker({ label, withFolders, verb, chosenNoteId, onPick }: Props) {
+  const colours = useColours();
+  const [query, setQuery] = useState('');
+  const [tasks, notes] = [useTasksStore(), useNotesStore()];
+  const hiddenKeys = useBoardStore((state) => state.hiddenKeys);
+  const sources = useMemo(
+    () =>
+      cardSources(tasks.tasks.values(), notes.notes, new Set(hiddenKeys)).filter(
+        (source) => withFolders || source.noteId !== null,
+      ),
+    [tasks, notes, hiddenKeys, withFolders],
+  );
+  const found = sourcesNamed(sources, query);
+  const more = found.length - SHOWN;
+
+  return (
+    <View>
+      <TextField hideLabel label={label} placeholder={label} value={query} onChangeText={setQuery} />
+      {found.slice(0, SHOWN).map((source) => (
+        <ListRow
+          key={source.key}
+          icon={source.noteId === null ? 'folder-outline' : 'note-text-outline'}
+          title={source.name}
+          aria-label={`${verb} ${source.name}`}
+          detail={[`${source.tasks} ${source.tasks === 1 ? 'task' : 'tasks'}`, source.folder]
+            .filter(Boolean)
+            .join(' · ')}
+          trailing={source.noteId === chosenNoteId && <Icon name="check" colour={colours.primary} />}
+          onPress={() => onPick(source)}
+          style={styles.row}
+        />
+      ))}
+      {(found.length === 0 || more > 0) && (
+        <Text style={[styles.remark, { color: colours.onSurfaceVariant }]}>
+          {more > 0 ? `Type to find ${more} more.` : 'Nothing with tasks is called that.'}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: space.sm },
+  remark: { padding: space.sm, fontSize: 14 },
+});

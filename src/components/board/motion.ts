@@ -1,0 +1,16 @@
+import { AccessibilityInfo } from 'react-native';
+
+let still = false;
+const follow = (reduced: boolean) => void (still = reduced);
+void AccessibilityInfo.isReduceMotionEnabled().then(follow);
+AccessibilityInfo.addEventListener('reduceMotionChanged', follow);
+
+/** The system's "reduce motion" setting, without the wait. */
+export function prefersStillness(): boolean {
+  return still;
+}
+
+/** How long cards take to make room for a dragged one. */
+export function slideMs(): number {
+  return still ? 0 : 160;
+}

@@ -1,0 +1,26 @@
+import { create } from 'zustand';
+import { positionOf } from '../../domain/board/columns';
+import { setCursor } from '../../store/boardSelectionStore';
+import { useBoardStore } from '../../store/boardStore';
+import { lanes } from './lanes';
+
+interface Reveal {
+  /** A card that its column should scroll to. Far columns draw no list until they are near. */
+  scrollTo: string | null;
+  /** A card that should take the keyboard focus once it is drawn. */
+  focusOn: string | null;
+}
+
+export const useReveal = create<Reveal>(() => ({ scrollTo: null, focusOn: null }));
+
+/** Brings a card into view. False if the board does not show it. */
+export function revealCard(taskId: string, { focus = false } = {}): boolean {
+  const position = positionOf(useBoardStore.getState().columns, taskId);
+  if (!position) return false;
+  if (focus) setCursor(taskId);
+  lanes.show(position.columnIndex);
+  if (!position.column.stage.collapsed) {
+    useReveal.setState({ scrollTo: taskId, focusOn: focus ? taskId : null });
+  }
+  return true;
+}

@@ -1,0 +1,67 @@
+import type { Ref } from 'react';
+import { Platform, StyleSheet, View, type TextInput } from 'react-native';
+import { LANE_MARGIN } from '../../../domain/board/laneLayout';
+import { useLayout } from '../../../hooks/useLayout';
+import { redo, undo } from '../../../store/boardActions';
+import { startSelecting } from '../../../store/boardSelectionStore';
+import { afterMoves } from '../../../store/boardStore';
+import { space } from '../../../theme/metrics';
+import type { MenuItem } from '../../ActionMenu';
+import { Button } from '../../Button';
+import { IconButton } from '../../IconButton';
+import { MenuButton } from '../../MenuButton';
+import { openPanel } from '../panels';
+import { FilterField } from './FilterField';
+
+const MENU: MenuItem[] = [
+  { label: 'Undo', icon: 'undo', run: () => void afterMoves(undo) },
+  { label: 'Redo', icon: 'redo', run: () => void afterMoves(redo) },
+  {
+    section: true,
+    label: 'Sub-tasks and hidden notes',
+    icon: 'tune-variant',
+    run: () => openPanel({ kind: 'options' }),
+  },
+];
+
+const KEYS: MenuItem = {
+  label: 'Keyboard shortcuts',
+  icon: 'keyboard-outline',
+  hint: '?',
+  run: () => openPanel({ kind: 'keys' }),
+};
+
+export function BoardToolbar({ filterRef }: { filterRef: Ref<TextInput> }) {
+  const compact = useLayout() === 'phone';
+  const Action = compact ? IconButton : Button;
+  return (
+    <View style={[styles.bar, !compact && styles.roomy]}>
+      <FilterField ref={filterRef} />
+      <Action icon="filter-variant" label="Filters" onPress={() => openPanel({ kind: 'filter' })} />
+      <View style={styles.end}>
+        <Action icon="checkbox-multiple-marked-outline" label="Select" onPress={startSelecting} />
+        {!compact && (
+          <Button
+            icon="view-column-outline"
+            label="Edit stages"
+            onPress={() => openPanel({ kind: 'stages' })}
+          />
+        )}
+        <MenuButton label="Board menu" items={Platform.OS === 'web' ? [...MENU, KEYS] : MENU} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingVertical: space.sm,
+    paddingLeft: LANE_MARGIN,
+    paddingRight: space.xs,
+  },
+  roomy: { columnGap: space.xs },
+  end: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
+});

@@ -1,0 +1,49 @@
+import type { BoardCard } from './boardCard';
+import { compareText } from './rank';
+import type { Stage } from './stageSchema';
+
+export type CardOrder = (a: BoardCard, b: BoardCard) => number;
+
+export const byRank: CardOrder = (a, b) =>
+  compareText(a.rank, b.rank) || compareText(a.task.cardKey, b.task.cardKey);
+
+/** Sorts after every date. */
+const NO_DATE = '~';
+
+const byDueDate: CardOrder = (a, b) =>
+  compareText(a.task.dueDate ?? NO_DATE, b.task.dueDate ?? NO_DATE) || byRank(a, b);
+
+export function orderOf(stage: Pick<Stage, 'order'>): CardOrder {
+  return stage.order === 'due' ? byDueDate : byRank;
+}
+
+/** The first index in `0..length` for which `isPast` holds, given that it holds from there on. */
+export function firstIndexWhere(length: number, isPast: (index: number) => boolean): number {
+  let [low, high] = [0, length];
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (isPast(middle)) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
+/** Where `card` is, or would go, in cards sorted by `order`. */
+export function sortedIndex(cards: readonly BoardCard[], card: BoardCard, order: CardOrder) {
+  return firstIndexWhere(cards.length, (index) => order(cards[index]!, card) >= 0);
+}
+
+/** A sorted list with more cards in it. Each costs a binary search, not a pass of comparisons. */
+export function mergeCards(
+  sorted: readonly BoardCard[],
+  added: readonly BoardCard[],
+  order: CardOrder,
+): BoardCard[] {
+  const merged: BoardCard[] = [];
+  let next = 0;
+  for (const card of [...added].sort(order)) {
+    for (const end = sortedIndex(sorted, card, order); next < end; ) merged.push(sorted[next++]!);
+    merged.push(card);
+  }
+  return merged.concat(sorted.slice(next));
+}

@@ -1,0 +1,36 @@
+import { offsetsOf, topOf, type Offsets } from './rowLayout';
+
+export const LANE_GAP = 10;
+export const LANE_MARGIN = 12;
+const COLLAPSED_WIDTH = 48;
+/** How much of the next column shows on a phone. */
+const PEEK = 34;
+const [MIN_WIDTH, MAX_WIDTH] = [232, 420];
+
+export interface LaneLayout {
+  /** Each column's left edge, counted from the first's. */
+  offsets: Offsets;
+  contentWidth: number;
+}
+
+/** On a phone one column fills the screen; elsewhere they share it, down to a readable width. */
+export function laneLayoutOf(
+  collapsed: readonly boolean[],
+  viewport: number,
+  paged: boolean,
+  fontScale = 1,
+): LaneLayout {
+  const open = collapsed.filter((isCollapsed) => !isCollapsed).length;
+  const taken = (collapsed.length - open) * COLLAPSED_WIDTH + (collapsed.length - 1) * LANE_GAP;
+  const share = (viewport - 2 * LANE_MARGIN - taken) / Math.max(1, open);
+  const page = viewport - LANE_MARGIN - (collapsed.length > 1 ? LANE_GAP + PEEK : LANE_MARGIN);
+  const width = Math.floor(
+    paged ? page : Math.max(MIN_WIDTH * fontScale, Math.min(MAX_WIDTH, share)),
+  );
+  const offsets = offsetsOf(
+    collapsed,
+    (isCollapsed) => (isCollapsed ? COLLAPSED_WIDTH : width) + LANE_GAP,
+  );
+  const natural = topOf(offsets, Infinity) - LANE_GAP + 2 * LANE_MARGIN;
+  return { offsets, contentWidth: Math.max(0, natural) };
+}
