@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState, useSyncExternalStore } from 'react';
+import { useCallback, useLayoutEffect, useState, useSyncExternalStore } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { isFiltering } from '../../domain/board/boardFilter';
 import { LANE_GAP, LANE_MARGIN, laneLayoutOf } from '../../domain/board/laneLayout';
@@ -21,8 +21,11 @@ export function ColumnRow({ paged }: { paged: boolean }) {
   const filtering = useBoardStore((state) => isFiltering(state.filter));
   const window = useWindowDimensions();
   const [measured, setMeasured] = useState(0);
-  // Before the first paint, which `onLayout` is too late for on the web.
-  useLayoutEffect(() => setMeasured(frameOf(zones.areas.get('lanes'))?.width ?? 0), []);
+  const attach = useCallback((view: View | null) => {
+    rowRef(view);
+    // Before the first paint, which `onLayout` is too late for on the web.
+    if (view) setMeasured(frameOf(view)?.width ?? 0);
+  }, []);
 
   const viewport = measured || window.width;
   const collapsed = columns.map(({ stage }) => stage.collapsed);
@@ -37,7 +40,7 @@ export function ColumnRow({ paged }: { paged: boolean }) {
 
   return (
     <View
-      ref={rowRef}
+      ref={attach}
       testID="board-columns"
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setMeasured(layout.width)}
       style={styles.fill}

@@ -1,5 +1,5 @@
 import { moveWords } from '../../domain/board/boardWords';
-import { cardsAmong, isOverLimit, positionOf } from '../../domain/board/columns';
+import { cardsAmong, positionOf } from '../../domain/board/columns';
 import { landingToward, type Direction } from '../../domain/board/keyMoves';
 import type { Landing } from '../../domain/board/landing';
 import { announce } from '../../platform/announce';
@@ -22,7 +22,11 @@ interface MoveOptions {
 const columnsNow = () => useBoardStore.getState().columns;
 const BY_DATE = 'is ordered by due date. Change the date to move a card in it.';
 
-export function moveTo(ids: ReadonlySet<string>, landing: Landing, options: MoveOptions = {}): void {
+export function moveTo(
+  ids: ReadonlySet<string>,
+  landing: Landing,
+  options: MoveOptions = {},
+): void {
   const cards = cardsAmong(columnsNow(), ids);
   const { lead = cards[0]?.task.id ?? '', follow = 'scroll' } = options;
   const saved = landCards(cards, landing);
@@ -36,14 +40,16 @@ export function moveTo(ids: ReadonlySet<string>, landing: Landing, options: Move
     return;
   }
   const words = moveWords(position, cards.length);
-  announce(words);
-  if (column.stage.order === 'due' || isOverLimit(column)) {
-    void saved.then((label) => label && offerUndo(words));
-  }
+  // Screen readers read the snackbar out.
+  void saved.then((label) => label && offerUndo(words));
 }
 
 /** Cards join the end of a stage, but the top of the last one, as ticked cards do. */
-export function moveToStage(ids: ReadonlySet<string>, stageId: string, options?: MoveOptions): void {
+export function moveToStage(
+  ids: ReadonlySet<string>,
+  stageId: string,
+  options?: MoveOptions,
+): void {
   const columns = columnsNow();
   const arriving = cardsAmong(columns, ids).filter((card) => card.stageId !== stageId);
   if (arriving.length === 0) return announce('Not moved');

@@ -26,7 +26,9 @@ export function countWords(counts: Pick<Column, 'matching' | 'total'>, filtering
 export function limitWords(column: Pick<Column, 'stage' | 'total'>): string | null {
   const { limit } = column.stage;
   if (limit === null) return null;
-  return isOverLimit(column) ? `${column.total - limit} over the limit of ${limit}` : `Limit ${limit}`;
+  return isOverLimit(column)
+    ? `${column.total - limit} over the limit of ${limit}`
+    : `Limit ${limit}`;
 }
 
 export function dueFilterWords(due: DueFilter, today: Day): string {

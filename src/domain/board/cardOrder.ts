@@ -42,7 +42,7 @@ export function mergeCards(
   const merged: BoardCard[] = [];
   let next = 0;
   for (const card of [...added].sort(order)) {
-    for (const end = sortedIndex(sorted, card, order); next < end; ) merged.push(sorted[next++]!);
+    for (const end = sortedIndex(sorted, card, order); next < end;) merged.push(sorted[next++]!);
     merged.push(card);
   }
   return merged.concat(sorted.slice(next));

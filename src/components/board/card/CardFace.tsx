@@ -1,7 +1,7 @@
 import { StyleSheet, Text, View } from 'react-native';
 import type { BoardCard } from '../../../domain/board/boardCard';
 import { cardName } from '../../../domain/board/boardWords';
-import { followLink } from '../../../hooks/useFollowLink';
+import { useFollowLink } from '../../../hooks/useFollowLink';
 import { space } from '../../../theme/metrics';
 import { useColours } from '../../../theme/useColours';
 import { DueChip } from '../../tasks/DueChip';
@@ -17,6 +17,7 @@ interface Props {
 export function CardFace({ card, tabIndex }: Props) {
   const { task, parentText, subTasks, subTasksDone } = card;
   const muted = { color: useColours().onSurfaceVariant };
+  const followLink = useFollowLink();
   return (
     <>
       {parentText !== null && (
@@ -34,7 +35,9 @@ export function CardFace({ card, tabIndex }: Props) {
       <View style={styles.facts}>
         {task.dueDate && <DueChip dueDate={task.dueDate} done={task.done} />}
         {subTasks > 0 && (
-          <Text style={[styles.small, styles.progress, muted]}>{`${subTasksDone}/${subTasks}`}</Text>
+          <Text
+            style={[styles.small, styles.progress, muted]}
+          >{`${subTasksDone}/${subTasks}`}</Text>
         )}
         <SourceLink task={task} title={card.noteTitle} tabIndex={tabIndex} />
       </View>

@@ -47,7 +47,8 @@ export const CardView = memo(function CardView(props: Props) {
 
   function openMenu(at?: Point) {
     const frame = frameOf(view.current);
-    const anchor = at ?? (frame && { x: frame.x + frame.width - 44, y: frame.y, width: 44, height: 40 });
+    const anchor =
+      at ?? (frame && { x: frame.x + frame.width - 44, y: frame.y, width: 44, height: 40 });
     if (anchor) openPanel({ kind: 'cardMenu', taskId: id, anchor });
   }
   const onContextMenu = (event: MouseEvent) => {

@@ -21,7 +21,10 @@ export function SourceLink({ task, title, tabIndex }: Props) {
       style={styles.target}
     >
       {({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => (
-        <Text numberOfLines={1} style={[styles.title, (pressed || hovered) && styles.lit, { color }]}>
+        <Text
+          numberOfLines={1}
+          style={[styles.title, (pressed || hovered) && styles.lit, { color }]}
+        >
           {title}
         </Text>
       )}

@@ -19,7 +19,11 @@ export function readerActions({ task, stageId }: BoardCard, stages: Stages, open
       })),
     { name: 'up', label: 'Move up', run: () => moveToward(task.id, 'up') },
     { name: 'down', label: 'Move down', run: () => moveToward(task.id, 'down') },
-    { name: 'note', label: 'Open note', run: () => openNote(task.noteId, { line: task.lineIndex }) },
+    {
+      name: 'note',
+      label: 'Open note',
+      run: () => openNote(task.noteId, { line: task.lineIndex }),
+    },
     { name: 'menu', label: 'More actions', run: openMenu },
   ];
   return {

@@ -60,5 +60,10 @@ export const BoardColumn = memo(function BoardColumn(props: Props) {
 });
 
 const styles = StyleSheet.create({
-  column: { borderWidth: 1, borderRadius: radius.lg, scrollSnapAlign: 'start', scrollSnapStop: 'always' } as ViewStyle,
+  column: {
+    borderWidth: 1,
+    borderRadius: radius.lg,
+    scrollSnapAlign: 'start',
+    scrollSnapStop: 'always',
+  } as ViewStyle,
 });

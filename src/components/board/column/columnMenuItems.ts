@@ -1,12 +1,14 @@
 import type { Column } from '../../../domain/board/columns';
 import { selectCards, startSelecting } from '../../../store/boardSelectionStore';
-import { updateStage } from '../../../store/stageActions';
 import { reportFailure } from '../../../store/session';
+import type { StageSettings } from '../../../store/stageActions';
 import type { MenuItem } from '../../ActionMenu';
 import { openPanel } from '../panels';
 
-export function changeStage(...args: Parameters<typeof updateStage>): void {
-  updateStage(...args).catch(reportFailure);
+export function changeStage(stageId: string, settings: StageSettings): void {
+  import('../../../store/stageActions')
+    .then(({ updateStage }) => updateStage(stageId, settings))
+    .catch(reportFailure);
 }
 
 export function columnMenuItems({ stage, cards }: Column): MenuItem[] {

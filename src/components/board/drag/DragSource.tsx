@@ -1,6 +1,11 @@
 import { useMemo, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, PointerType, type PanGesture } from 'react-native-gesture-handler';
+import {
+  Gesture,
+  GestureDetector,
+  PointerType,
+  type PanGesture,
+} from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { cancelDrag, dragBy, dropCard, HOLD_MS, liftCard, PULL_DISTANCE } from './dragController';
@@ -57,7 +62,13 @@ export function DragSource({ stageId, ref, children }: DragSourceProps) {
       });
     return Gesture.Race(follow(hold, stageId, down), follow(pull, stageId, down));
   }, [stageId, down]);
-  return <GestureDetector gesture={gesture}><View ref={ref} collapsable={false} testID={`cards-${stageId}`} style={styles.fill}>{children}</View></GestureDetector>;
+  return (
+    <GestureDetector gesture={gesture}>
+      <View ref={ref} collapsable={false} testID={`cards-${stageId}`} style={styles.fill}>
+        {children}
+      </View>
+    </GestureDetector>
+  );
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -12,7 +12,11 @@ function stageWithId(stageId: string | null) {
 }
 
 /** What a drop at `pointer` would do, given where the gap is now. */
-export function findTarget(pointer: Point, lifted: Lifted, now: DropTarget | null): DropTarget | null {
+export function findTarget(
+  pointer: Point,
+  lifted: Lifted,
+  now: DropTarget | null,
+): DropTarget | null {
   if (holds(frameOf(zones.areas.get('strip')), pointer)) {
     const stage = stageWithId(stageAt(zones.chips, pointer.x));
     return stage ? { stage, gap: null } : null;

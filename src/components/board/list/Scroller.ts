@@ -27,7 +27,8 @@ export class Scroller {
     scrollEventThrottle: 1,
     onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
       // A screen that is hidden behind another has no size and reports a position of 0.
-      if (nativeEvent.layoutMeasurement?.width !== 0) this.moved(nativeEvent.contentOffset[this.axis]);
+      if (nativeEvent.layoutMeasurement?.width !== 0)
+        this.moved(nativeEvent.contentOffset[this.axis]);
     },
     onLayout: ({ nativeEvent }: { nativeEvent: { layout: { width: number; height: number } } }) => {
       const size = this.axis === 'x' ? nativeEvent.layout.width : nativeEvent.layout.height;

@@ -16,7 +16,10 @@ const heights = new Map<string, number>();
 
 function rangeOf(offsets: Offsets, scroller: Scroller): string {
   const viewport = scroller.viewport || Dimensions.get('window').height;
-  const top = Math.max(0, Math.min(scroller.position, topOf(offsets, Infinity) + END_SPACE - viewport));
+  const top = Math.max(
+    0,
+    Math.min(scroller.position, topOf(offsets, Infinity) + END_SPACE - viewport),
+  );
   // A list at rest at its top draws no more than shows, which is what a filter key waits for.
   const overscan = Math.min(MAX_OVERSCAN, top);
   const { start, end } = rowsBetween(offsets, top - overscan, top + viewport + overscan);
@@ -32,7 +35,10 @@ export function useCardWindow(cards: readonly BoardCard[], scroller: Scroller) {
     () => offsetsOf(cards, (card) => heights.get(card.task.id) ?? USUAL_HEIGHT),
     [cards],
   );
-  useLayoutEffect(() => scroller.setContent(topOf(offsets, Infinity) + END_SPACE), [offsets, scroller]);
+  useLayoutEffect(
+    () => scroller.setContent(topOf(offsets, Infinity) + END_SPACE),
+    [offsets, scroller],
+  );
   const range = useSyncExternalStore(scroller.subscribe, () => rangeOf(offsets, scroller));
   const [start = 0, end = 0] = range.split(' ').map(Number);
 

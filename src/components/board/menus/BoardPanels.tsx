@@ -1,5 +1,6 @@
-import { lazy, Suspense } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { positionOf } from '../../../domain/board/columns';
+import { lazyScreen } from '../../../navigation/lazyScreen';
 import { setTasksDue } from '../../../store/boardActions';
 import { useBoardStore } from '../../../store/boardStore';
 import { useTasksStore } from '../../../store/tasksStore';
@@ -13,9 +14,7 @@ import { FilterSheet } from './FilterSheet';
 import { KeysSheet } from './KeysSheet';
 import { OptionsSheet } from './OptionsSheet';
 
-const StageEditor = lazy(async () => ({
-  default: (await import('../../stages/StageEditor')).StageEditor,
-}));
+const StageEditor = lazyScreen(async () => (await import('../../stages/StageEditor')).StageEditor);
 
 function OpenPanel({ panel }: { panel: Panel }) {
   const colours = useColours();
@@ -25,7 +24,9 @@ function OpenPanel({ panel }: { panel: Panel }) {
       const position = positionOf(columns, panel.taskId);
       const items = position && cardMenuItems(columns, position, panel.anchor, colours);
       return (
-        items && <ActionMenu label="Card menu" anchor={panel.anchor} items={items} onClose={closePanel} />
+        items && (
+          <ActionMenu label="Card menu" anchor={panel.anchor} items={items} onClose={closePanel} />
+        )
       );
     }
     case 'move': {
@@ -36,9 +37,9 @@ function OpenPanel({ panel }: { panel: Panel }) {
       return <DeleteTaskDialog taskId={panel.taskId} nestedLines={panel.nestedLines} />;
     case 'stages':
       return (
-        <Suspense>
+        <View style={StyleSheet.absoluteFill}>
           <StageEditor stageId={panel.stageId} intent={panel.intent} onClose={closePanel} />
-        </Suspense>
+        </View>
       );
     case 'filter':
       return <FilterSheet />;

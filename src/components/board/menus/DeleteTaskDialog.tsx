@@ -10,7 +10,9 @@ export function DeleteTaskDialog({ taskId, nestedLines }: { taskId: string; nest
   const note = useNote(task?.noteId ?? '');
   if (!task || !note) return null;
   const nested =
-    nestedLines === 0 ? '' : ` and its ${nestedLines} nested ${nestedLines === 1 ? 'line' : 'lines'}`;
+    nestedLines === 0
+      ? ''
+      : ` and its ${nestedLines} nested ${nestedLines === 1 ? 'line' : 'lines'}`;
   return (
     <ConfirmDialog
       destructive

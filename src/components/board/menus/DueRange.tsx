@@ -30,7 +30,12 @@ function RangeEnd({ name, value, onChange }: Props<Day> & { name: string }) {
         label={`${name} ${value ? shortDate(value, today) : 'any day'}`}
         onPress={() => measureAnchor(chip.current, setAnchor)}
       />
-      <DueDateMenu anchor={anchor} value={value} onChange={onChange} onClose={() => setAnchor(null)} />
+      <DueDateMenu
+        anchor={anchor}
+        value={value}
+        onChange={onChange}
+        onClose={() => setAnchor(null)}
+      />
     </>
   );
 }
@@ -51,8 +56,16 @@ export function DueRange({ value, onChange }: Props<DueFilter>) {
         ))}
       </View>
       <View style={styles.chips}>
-        <RangeEnd name="From" value={range.from} onChange={(day) => onChange(dueRange(day, range.to))} />
-        <RangeEnd name="To" value={range.to} onChange={(day) => onChange(dueRange(range.from, day))} />
+        <RangeEnd
+          name="From"
+          value={range.from}
+          onChange={(day) => onChange(dueRange(day, range.to))}
+        />
+        <RangeEnd
+          name="To"
+          value={range.to}
+          onChange={(day) => onChange(dueRange(range.from, day))}
+        />
       </View>
     </>
   );

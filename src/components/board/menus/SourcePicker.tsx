@@ -40,7 +40,13 @@ export function SourcePicker({ label, withFolders, verb, chosenNoteId, onPick }:
 
   return (
     <View>
-      <TextField hideLabel label={label} placeholder={label} value={query} onChangeText={setQuery} />
+      <TextField
+        hideLabel
+        label={label}
+        placeholder={label}
+        value={query}
+        onChangeText={setQuery}
+      />
       {found.slice(0, SHOWN).map((source) => (
         <ListRow
           key={source.key}
@@ -50,7 +56,9 @@ export function SourcePicker({ label, withFolders, verb, chosenNoteId, onPick }:
           detail={[`${source.tasks} ${source.tasks === 1 ? 'task' : 'tasks'}`, source.folder]
             .filter(Boolean)
             .join(' · ')}
-          trailing={source.noteId === chosenNoteId && <Icon name="check" colour={colours.primary} />}
+          trailing={
+            source.noteId === chosenNoteId && <Icon name="check" colour={colours.primary} />
+          }
           onPress={() => onPick(source)}
           style={styles.row}
         />

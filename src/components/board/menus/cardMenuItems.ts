@@ -11,14 +11,12 @@ import { openPanel } from '../panels';
 import { applyFilter } from '../toolbar/applyFilter';
 
 export function stageItems(columns: readonly Column[], ids: ReadonlySet<string>, colours: Palette) {
-  return columns.map(
-    ({ stage }): MenuItem => ({
-      label: `Move to ${stage.name}`,
-      icon: 'circle-medium',
-      iconColour: colours.stages[stage.colour].ink,
-      run: () => moveToStage(ids, stage.id, { follow: 'no' }),
-    }),
-  );
+  return columns.map(({ stage }): MenuItem => ({
+    label: `Move to ${stage.name}`,
+    icon: 'circle-medium',
+    iconColour: colours.stages[stage.colour].ink,
+    run: () => moveToStage(ids, stage.id, { follow: 'no' }),
+  }));
 }
 
 /** On a selected card, the moves and the date apply to the whole selection. */

@@ -33,7 +33,11 @@ export function FilterSummary() {
   const sum = (count: 'matching' | 'total') => columns.reduce((all, each) => all + each[count], 0);
   return (
     <View testID="filter-summary" style={styles.row}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
         <Text role="status" style={[styles.count, { color }]}>
           {`${sum('matching')} of ${countOfCards(sum('total'))}`}
         </Text>

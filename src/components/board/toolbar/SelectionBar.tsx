@@ -18,7 +18,8 @@ export function SelectionBar() {
   const colours = useColours();
   const selected = useBoardSelection((state) => state.selected);
   const allTicked = useBoardStore(
-    ({ columns }) => selected.size > 0 && cardsAmong(columns, selected).every(({ task }) => task.done),
+    ({ columns }) =>
+      selected.size > 0 && cardsAmong(columns, selected).every(({ task }) => task.done),
   );
   const actions = useRef<View>(null);
   const Action = useLayout() === 'phone' ? IconButton : Button;
@@ -27,7 +28,10 @@ export function SelectionBar() {
     measureAnchor(actions.current, (anchor) => openPanel({ kind, taskIds: [...selected], anchor }));
 
   return (
-    <View testID="selection-bar" style={[styles.bar, { backgroundColor: colours.primaryContainer }]}>
+    <View
+      testID="selection-bar"
+      style={[styles.bar, { backgroundColor: colours.primaryContainer }]}
+    >
       <IconButton icon="close" label="Stop selecting" onPress={clearSelection} />
       <Text role="status" style={[styles.count, { color: colours.onPrimaryContainer }]}>
         {disabled ? 'Tap cards to select' : `${selected.size} selected`}
