@@ -17,3 +17,7 @@ jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID 
 jest.mock('expo-sqlite', () => ({
   openDatabaseAsync: require('./sqlJsDatabase').openSqlJsDatabase,
 }));
+
+// Views have had this since React Native 0.82, but its Jest stand-ins lack it.
+require('@react-native/jest-preset/jest/MockNativeMethods').default.getBoundingClientRect = () =>
+  null;
