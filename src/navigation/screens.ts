@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { TodosScreen } from '../screens/todos/TodosScreen';
 import { lazyScreen } from './lazyScreen';
 import type { StackRoutes, TabName } from './routes';
 
@@ -8,6 +9,7 @@ type AnyScreen = ComponentType<never>;
 export const tabScreens: Partial<Record<TabName, AnyScreen>> = {
   Today: lazyScreen(async () => (await import('../screens/today/TodayScreen')).TodayScreen),
   Notes: lazyScreen(async () => (await import('../screens/notes/NotesScreen')).NotesScreen),
+  Todos: TodosScreen,
   Habits: lazyScreen(async () => (await import('../screens/habits/HabitsScreen')).HabitsScreen),
   More: lazyScreen(async () => (await import('../screens/more/MoreScreen')).MoreScreen),
 };

@@ -2,11 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
-import { Loading } from '../../components/Loading';
 import { TaskDetail } from '../../components/tasks/TaskDetail';
 import { TaskRow } from '../../components/tasks/TaskRow';
 import type { Task } from '../../domain/tasks/task';
-import { useStatusStore } from '../../store/statusStore';
 import { CONTENT_WIDTH, space } from '../../theme/metrics';
 import { SectionHeading } from './SectionHeading';
 import { useDueSections, type Section } from './useDueSections';
@@ -19,7 +17,6 @@ const HOW_TO = 'No tasks yet. Type “- [ ] Call plumber” in any note, and it 
 
 /** List mode: every task, in sections by due date. */
 export function TaskList() {
-  const loaded = useStatusStore((status) => status.loaded);
   const { rows, empty, toggle } = useDueSections();
   const [detailId, setDetailId] = useState<string | null>(null);
   const showDetail = useCallback((task: Task) => setDetailId(task.id), []);
@@ -34,7 +31,6 @@ export function TaskList() {
     </View>
   );
 
-  if (!loaded) return <Loading />;
   return (
     <View style={styles.row}>
       <View style={styles.list}>
