@@ -22,7 +22,7 @@ export function SegmentedControl<T extends string>(props: Props<T>) {
     <View
       role={role === 'tab' ? 'tablist' : 'radiogroup'}
       aria-label={label}
-      style={[styles.track, { backgroundColor: colours.surfaceVariant }, style]}
+      style={[styles.track, { backgroundColor: colours.outlineVariant }, style]}
     >
       {options.map((option) => {
         const chosen = option.value === value;
@@ -36,7 +36,7 @@ export function SegmentedControl<T extends string>(props: Props<T>) {
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
-              chosen && { backgroundColor: colours.surface, borderColor: colours.surfaceVariant },
+              chosen && { backgroundColor: colours.surface, borderColor: colours.outlineVariant },
             ]}
           >
             {option.icon && <Icon name={option.icon} size={18} colour={color} />}

@@ -1,35 +1,39 @@
 import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 import { dateOf, dayOf, shiftDay, type Day } from '../domain/dates/day';
+import { onWaking } from '../platform/waking';
 
 const listeners = new Set<() => void>();
 let today: Day = dayOf(Date.now());
 let midnight: ReturnType<typeof setTimeout> | undefined;
-let resume: { remove(): void } | undefined;
+let stopWatching: (() => void) | undefined;
 
 function refresh() {
+  const before = today;
   today = dayOf(Date.now());
   clearTimeout(midnight);
   midnight = setTimeout(refresh, dateOf(shiftDay(today, 1)).getTime() - Date.now());
-  listeners.forEach((listener) => listener());
+  if (today !== before) listeners.forEach((listener) => listener());
 }
 
-/** One timer and one resume listener serve every row on screen. */
+/** One timer serves every row on screen. */
 function subscribe(listener: () => void) {
   listeners.add(listener);
   if (listeners.size === 1) {
-    resume = AppState.addEventListener('change', refresh);
+    stopWatching = onWaking(refresh);
     refresh();
   }
   return () => {
     listeners.delete(listener);
     if (listeners.size > 0) return;
     clearTimeout(midnight);
-    resume?.remove();
+    stopWatching?.();
   };
 }
 
+/** With nobody watching, the kept date may be stale. */
+const read = () => (listeners.size > 0 ? today : dayOf(Date.now()));
+
 /** The device's date. It rolls over at midnight and on resume. */
 export function useToday(): Day {
-  return useSyncExternalStore(subscribe, () => today);
+  return useSyncExternalStore(subscribe, read);
 }

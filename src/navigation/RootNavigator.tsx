@@ -56,9 +56,9 @@ export function RootNavigator() {
     [background],
   );
 
-  useKey(({ key, command, shift, alt }) => {
+  useKey(({ key, command, shift, alt, inDialog }) => {
     if (!command || shift || alt || key.toLowerCase() !== 'k') return false;
-    navigate('Search');
+    if (!inDialog) navigate('Search');
     return true;
   });
 

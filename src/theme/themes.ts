@@ -1,7 +1,13 @@
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { Platform } from 'react-native';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 import { darkPalette, lightPalette, type Palette } from './palette';
 
 export type Theme = MD3Theme & { colors: Palette };
+
+// Paper's text is set like React Native's own, so that the two can sit side by side.
+const fonts = configureFonts({
+  config: { letterSpacing: 0, ...Platform.select({ web: { fontFamily: 'System' } }) },
+});
 
 /** Paper's own values are tinted lavender, so every role that it paints with is replaced. */
 function themeOf(base: MD3Theme, palette: Palette): Theme {
@@ -29,7 +35,7 @@ function themeOf(base: MD3Theme, palette: Palette): Theme {
       level5: surface,
     },
   };
-  return { ...base, colors };
+  return { ...base, colors, fonts };
 }
 
 export const lightTheme = themeOf(MD3LightTheme, lightPalette);

@@ -1,9 +1,9 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { weekdayOf, type Day } from '../../domain/dates/day';
+import { type Day } from '../../domain/dates/day';
 import type { Habit } from '../../domain/habits/habitSchema';
-import { describeWeekdays, weekdaysOn } from '../../domain/habits/schedule';
+import { describeWeekdays, isScheduled, weekdaysOn } from '../../domain/habits/schedule';
 import { currentStreak, describeStreak } from '../../domain/habits/streaks';
 import { navigate } from '../../navigation/navigationRef';
 import { haptics } from '../../platform/haptics';
@@ -19,8 +19,7 @@ export const HabitRow = memo(function HabitRow({ habit, today }: { habit: Habit;
   const colours = useColours();
   const isChecked = useHabitChecks(habit.id);
   const streak = useMemo(() => currentStreak(habit, isChecked, today), [habit, isChecked, today]);
-  const weekdays = weekdaysOn(habit, today);
-  const rest = weekdays.includes(weekdayOf(today)) ? '' : ' · Not today';
+  const rest = isScheduled(habit, today) ? '' : ' · Not today';
   const checked = isChecked(today);
   const streakColour = checked && streak > 0 ? colours.primary : colours.onSurfaceVariant;
 
@@ -42,7 +41,7 @@ export const HabitRow = memo(function HabitRow({ habit, today }: { habit: Habit;
         <View style={styles.words}>
           <Text variant="bodyLarge">{habit.name}</Text>
           <Text variant="bodySmall" style={{ color: colours.onSurfaceVariant }}>
-            {describeWeekdays(weekdays) + rest}
+            {describeWeekdays(weekdaysOn(habit, today)) + rest}
           </Text>
         </View>
         <View style={styles.streak}>

@@ -1,7 +1,8 @@
-import { useState } from 'react';
-import { useShallow } from 'zustand/react/shallow';
+import { useCallback, useState } from 'react';
 import type { Day } from '../../domain/dates/day';
 import { openTasksDueBy } from '../../domain/tasks/openTasksDueBy';
+import type { Task } from '../../domain/tasks/task';
+import { useWhileActive } from '../../hooks/useWhileActive';
 import { useTasksStore } from '../../store/tasksStore';
 import { Button } from '../Button';
 import { Hint } from '../Hint';
@@ -13,7 +14,11 @@ const FIRST_ROWS = 12;
 const MORE_ROWS = 50;
 
 export function DueTasks({ today }: { today: Day }) {
-  const due = useTasksStore(useShallow((state) => openTasksDueBy(state.tasks.values(), today)));
+  const read = useCallback(
+    ({ tasks }: { tasks: ReadonlyMap<string, Task> }) => openTasksDueBy(tasks.values(), today),
+    [today],
+  );
+  const due = useWhileActive(useTasksStore, read);
   const [shown, setShown] = useState(FIRST_ROWS);
   const rest = due.length - shown;
   return (

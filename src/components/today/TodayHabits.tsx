@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { Day } from '../../domain/dates/day';
+import type { Habit } from '../../domain/habits/habitSchema';
+import { isScheduled } from '../../domain/habits/schedule';
 import { openTab } from '../../navigation/navigationRef';
 import { useHabitsStore } from '../../store/habitsStore';
 import { Button } from '../Button';
@@ -8,9 +10,11 @@ import { Section } from '../Section';
 
 export function TodayHabits({ today }: { today: Day }) {
   const tracked = useHabitsStore((state) => state.tracked);
+  const rests = (habit: Habit) => Number(!isScheduled(habit, today));
+  const scheduledFirst = [...tracked].sort((a, b) => rests(a) - rests(b));
   return (
     <Section title="Habits">
-      {tracked.map((habit) => (
+      {scheduledFirst.map((habit) => (
         <HabitRow key={habit.id} habit={habit} today={today} />
       ))}
       {tracked.length === 0 && (

@@ -1,4 +1,4 @@
-import { daysBetween, type Day } from '../dates/day';
+import { daysBetween, weekdayOf, type Day } from '../dates/day';
 import type { HabitFields } from './habitSchema';
 
 /** Monday first: weekday 1 is at index 0. */
@@ -24,6 +24,10 @@ export function weekdaysOn({ schedules }: Scheduled, day: Day): readonly number[
   let index = schedules.length - 1;
   while (index > 0 && schedules[index]!.from > day) index--;
   return schedules[index]!.weekdays;
+}
+
+export function isScheduled(habit: Scheduled, day: Day): boolean {
+  return weekdaysOn(habit, day).includes(weekdayOf(day));
 }
 
 /** The schedules after a change made today. Earlier days keep the weekdays that they had. */

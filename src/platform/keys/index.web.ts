@@ -2,7 +2,8 @@ import type { KeyHandler } from './keyPress';
 
 export function listenForKeys(handler: KeyHandler): () => void {
   const listener = (event: KeyboardEvent) => {
-    if (event.isComposing || event.defaultPrevented) return;
+    // Autofill sends key events that have no key.
+    if (!event.key || event.isComposing || event.defaultPrevented) return;
     const used = handler({
       key: event.key,
       code: event.code,

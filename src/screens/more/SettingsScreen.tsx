@@ -1,14 +1,19 @@
+import { StyleSheet } from 'react-native';
+import { CardSurface } from '../../components/CardSurface';
 import { Hint } from '../../components/Hint';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { ClaudeDesktopSetting } from '../../components/settings/ClaudeDesktopSetting';
 import { DefaultFontSetting } from '../../components/settings/DefaultFontSetting';
+import { space } from '../../theme/metrics';
 
 export function SettingsScreen() {
   return (
     <Screen back scroll title="Settings">
       <Section title="Default font">
-        <DefaultFontSetting />
+        <CardSurface style={styles.choices}>
+          <DefaultFontSetting />
+        </CardSurface>
       </Section>
       <ClaudeDesktopSetting />
       <Section title="Privacy">
@@ -20,3 +25,7 @@ export function SettingsScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  choices: { padding: space.xs },
+});
