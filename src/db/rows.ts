@@ -22,7 +22,7 @@ export function tryRow(name: string, onSkip: OnSkip, read: () => void): void {
 /** Visits a whole table in pages, so that the screen stays responsive. */
 export async function eachRow<Row>(
   db: Database,
-  table: 'notes' | 'tasks',
+  table: 'notes' | 'tasks' | 'sync_files',
   onSkip: OnSkip,
   visit: (row: Row) => void,
 ): Promise<void> {

@@ -52,11 +52,12 @@ export const titleFromPath = (path: string) => stemOf(path).trim() || 'Untitled'
 /** The id of a file that has none of its own. Every device derives the same one. */
 export function idFromPath(path: string): string {
   const stem = stemOf(path);
-  return isDay(stem) ? dailyNoteId(stem) : spareId(path, '');
+  return isDay(stem) ? dailyNoteId(stem) : fingerprint(pathKey(path));
 }
 
 /** The id that a file takes when another file holds `takenId`. */
-export const spareId = (path: string, takenId: string) => fingerprint(takenId + pathKey(path));
+export const spareId = (path: string, takenId: string) =>
+  fingerprint(takenId + path.normalize('NFC'));
 
 export function dayOfNote(id: string): Day | null {
   const day = id.slice(-'YYYY-MM-DD'.length);

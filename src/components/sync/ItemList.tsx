@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { space } from '../../theme/metrics';
+import { useColours } from '../../theme/useColours';
+import { Button } from '../Button';
+import { CardSurface } from '../CardSurface';
+import { Hint } from '../Hint';
+
+interface Item {
+  key: string;
+  title: string;
+  detail?: string;
+  action?: { label: string; run: () => void };
+}
+
+const PAGE = 20;
+
+/** A card of rows that each name a thing, and may offer one action on it. */
+export function ItemList({ items }: { items: readonly Item[] }) {
+  const [shown, setShown] = useState(PAGE);
+  const borderColor = useColours().outlineVariant;
+  return (
+    <CardSurface>
+      {items.slice(0, shown).map(({ key, title, detail, action }, index) => (
+        <View key={key} style={[styles.row, index > 0 && styles.ruled, { borderColor }]}>
+          <View style={styles.words}>
+            <Text variant="bodyLarge" numberOfLines={3}>
+              {title}
+            </Text>
+            {detail ? <Hint>{detail}</Hint> : null}
+          </View>
+          {action && (
+            <Button
+              label={action.label}
+              aria-label={`${action.label}: ${title}`}
+              onPress={action.run}
+            />
+          )}
+        </View>
+      ))}
+      {items.length > shown && (
+        <Button
+          label={`Show more (${items.length - shown} left)`}
+          onPress={() => setShown(shown + PAGE)}
+        />
+      )}
+    </CardSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.sm,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+  },
+  ruled: { borderTopWidth: 1 },
+  words: { flex: 1 },
+});

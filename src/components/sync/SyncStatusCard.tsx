@@ -1,0 +1,67 @@
+import { format } from 'date-fns/format';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { syncNow, useSyncStore } from '../../store/syncStore';
+import { space } from '../../theme/metrics';
+import { useColours } from '../../theme/useColours';
+import { Button } from '../Button';
+import { CardSurface } from '../CardSurface';
+import { Hint } from '../Hint';
+import { Icon } from '../Icon';
+import { ChooseFolderSheet } from './ChooseFolderSheet';
+import { STATUS_ICONS } from './statusIcons';
+
+export function SyncStatusCard() {
+  const { state, folder, lastSyncedAt } = useSyncStore();
+  const [isChoosing, setChoosing] = useState(false);
+  const colours = useColours();
+  const { status, message, detail } = state;
+  const isStuck = (status === 'offline' || status === 'error') && !folder?.isOnDevice;
+  const tints = {
+    synced: colours.primary,
+    error: colours.error,
+    syncing: undefined,
+    offline: undefined,
+  };
+  return (
+    <CardSurface padded>
+      <View style={styles.row}>
+        <Icon name={STATUS_ICONS[status]} colour={tints[status]} />
+        <View style={styles.words}>
+          <Text testID="sync-status" role="status" variant="bodyLarge">
+            {message}
+          </Text>
+          {detail ? <Hint>{detail}</Hint> : null}
+          {lastSyncedAt !== null && <Hint>Last up to date {format(lastSyncedAt, 'PPp')}</Hint>}
+        </View>
+      </View>
+      {folder && (
+        <View style={styles.row}>
+          <Icon name="folder-outline" />
+          <View style={styles.words}>
+            <Text variant="bodyLarge">Notes folder</Text>
+            <Hint selectable>{folder.label}</Hint>
+          </View>
+        </View>
+      )}
+      {(isStuck || folder?.asks) && (
+        <View style={styles.buttons}>
+          {folder?.asks && (
+            <Button kind="tonal" label="Choose folder" onPress={() => setChoosing(true)} />
+          )}
+          {isStuck && <Button label="Try again" onPress={() => void syncNow()} />}
+        </View>
+      )}
+      {isChoosing && (
+        <ChooseFolderSheet asksPath={folder?.asks === 'path'} onClose={() => setChoosing(false)} />
+      )}
+    </CardSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.lg },
+  words: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+});

@@ -1,0 +1,81 @@
+import { Refusal } from '../domain/refusal';
+import { FolderError, type Folder, type FolderEntry } from './folder';
+import { FORMAT, formatOf, NEWER_FORMAT_MESSAGE, roleOf, type FileRole } from './format/layout';
+import { MAX_FILE_BYTES, TOO_LARGE } from './format/noteFile';
+
+/** What a device has already read. Files arrive late with old times, so no time can stand for it. */
+export type Cursor = ReadonlyMap<string, { tag: string }>;
+
+export interface Arrival {
+  entry: FolderEntry;
+  content: Uint8Array | FolderError;
+}
+
+export interface Pulled {
+  /** Whether the format marker was among the files. */
+  marked: boolean;
+  /** Files in the cursor that were looked for and not found. */
+  absent: string[];
+  /** How many files are new or changed. */
+  count: number;
+  /** Each is read only when asked for, so that a large folder is never in memory at once. */
+  batches: { role: FileRole; read(): Promise<Arrival[]> }[];
+}
+
+/** Records come first, so that a line finds its card waiting. */
+const BATCH_FILES: [FileRole, number][] = [
+  ['log', 8],
+  ['note', 200],
+  ['trash', 200],
+  ['version', 200],
+];
+const BATCH_BYTES = 1024 * 1024;
+
+async function read(folder: Folder, entries: FolderEntry[], role: FileRole): Promise<Arrival[]> {
+  const [first] = entries;
+  if (first && role === 'note' && first.size > MAX_FILE_BYTES) {
+    return [{ entry: first, content: new FolderError('failed', TOO_LARGE) }];
+  }
+  const contents = await folder.read(entries.map(({ path }) => path));
+  return entries.map((entry, index) => ({
+    entry,
+    content: contents[index] ?? new FolderError('missing', `${entry.path} was not returned.`),
+  }));
+}
+
+/** A file larger than a batch gets one to itself. */
+function inBatches(entries: FolderEntry[], maxFiles: number): FolderEntry[][] {
+  const batches: FolderEntry[][] = [];
+  let bytes = Infinity;
+  for (const entry of entries.sort((a, b) => (a.path < b.path ? -1 : 1))) {
+    const last = batches.at(-1);
+    bytes += entry.size;
+    if (last && last.length < maxFiles && bytes <= BATCH_BYTES) {
+      last.push(entry);
+    } else {
+      batches.push([entry]);
+      bytes = entry.size;
+    }
+  }
+  return batches;
+}
+
+/** What differs from the cursor: in the whole folder, or at `only` those paths. */
+export async function pull(folder: Folder, since: Cursor, only?: string[]): Promise<Pulled> {
+  const entries = only ? await folder.stat(only) : await folder.list();
+  const changed = entries.filter(({ path, tag }) => since.get(path)?.tag !== tag);
+  const formats = changed.map(({ path }) => formatOf(path));
+  if (formats.some((format) => format > FORMAT)) throw new Refusal(NEWER_FORMAT_MESSAGE);
+
+  const found = new Set(entries.map(({ path }) => path));
+  const absent = (only ?? [...since.keys()]).filter((path) => since.has(path) && !found.has(path));
+  const roles = changed.map(({ path }) => roleOf(path));
+  const batches = BATCH_FILES.flatMap(([role, maxFiles]) => {
+    const files = changed.filter((_, index) => roles[index] === role);
+    return inBatches(files, maxFiles).map((batch) => ({
+      role,
+      read: () => read(folder, batch, role),
+    }));
+  });
+  return { marked: formats.includes(FORMAT), absent, count: roles.filter(Boolean).length, batches };
+}

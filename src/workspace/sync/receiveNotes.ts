@@ -1,0 +1,92 @@
+import { addComebacks } from '../../db/repositories/noticeRepository';
+import type { Arrival } from '../../sync/pull';
+import { saveNotes } from '../saveNotes';
+import { transact } from '../transact';
+import { bodyOf, type Transaction } from '../transaction';
+import { addVersion } from '../versions';
+import { alignWithFiles } from './alignWithFiles';
+import { readAgain, type Link } from './link';
+import { withFields, type Copy } from './merge';
+import { mergeFile } from './mergeFile';
+import { byStanding, isReadable, ownerOf } from './ownership';
+import { knownNoteAt, registerNoteFile, type ReadNote } from './registerNoteFile';
+import { isOutside } from './seen';
+
+/** Files that lost or gained an id because of these claims are read again, as their new note. */
+export function reviewClaims(link: Link, ids: Iterable<string>): void {
+  const { files } = link;
+  for (const id of new Set(ids)) {
+    for (const file of [...files.claiming(id), ...files.ofNote(id)]) {
+      if (isReadable(files, file) && ownerOf(files, file) !== file.note.id) readAgain(link, file);
+    }
+  }
+}
+
+function mergeAll(link: Link, tx: Transaction, reads: readonly ReadNote[]): void {
+  const copies = new Map<string, Copy>();
+  const copyOf = (id: string) => {
+    const note = link.ws.notes.get(id);
+    return copies.get(id) ?? (note && { note, body: bodyOf(tx, id) });
+  };
+  const comebacks: string[] = [];
+
+  for (const read of reads) {
+    const known = knownNoteAt(link, read.entry.path);
+    const { id } = known.note;
+    const { note, body, displaced, cameBack } = mergeFile(
+      link,
+      known,
+      read,
+      copyOf(id),
+      tx.typed.has(id),
+    );
+    copies.set(id, { note, body });
+    if (cameBack) comebacks.push(id);
+    if (displaced) {
+      const savedAt = displaced.reason === 'conflict' ? displaced.note.updatedAt : tx.now;
+      addVersion(tx, id, displaced.body, displaced.reason, savedAt);
+    }
+  }
+
+  // A note whose file now holds another note is written again, or was only the start of that file.
+  for (const { before, file } of reads) {
+    const left = before && link.files.ofNote(before.id).length === 0 && copyOf(before.id);
+    if (!left) continue;
+    const wasItsStart = isOutside(left.note) && file.body.startsWith(left.body);
+    copies.set(left.note.id, wasItsStart ? withFields(left, { presence: 'deleted' }) : left);
+    link.wantsListing ||= isOutside(left.note) && !wasItsStart;
+  }
+
+  const saves = [...copies.values()].map((copy) => ({ ...copy, note: alignWithFiles(link, copy) }));
+  saveNotes(
+    tx,
+    saves.filter(({ note }) => !isOutside(note)),
+    'device',
+  );
+  saveNotes(
+    tx,
+    saves.filter(({ note }) => isOutside(note)),
+    'outside',
+  );
+  tx.writes.push(link.files.takeWrite(), (db) => addComebacks(db, comebacks));
+}
+
+/** Takes in one batch of note files, in one transaction with the record of having read them. */
+export function receiveNotes(link: Link, arrivals: readonly Arrival[]): Promise<void> {
+  const { files } = link;
+  const reads = arrivals.flatMap((arrival) => registerNoteFile(link, arrival) ?? []);
+  const at = (read: ReadNote) => knownNoteAt(link, read.entry.path);
+  for (const file of reads.map(at)) {
+    const id = ownerOf(files, file);
+    if (id !== file.note.id) files.put({ ...file, note: { ...file.note, id } });
+  }
+  const ids = reads.flatMap((read) => [at(read).note.id, read.before?.id ?? []].flat());
+  // A note's home goes first, so that its copies are weighed against it.
+  const isShared = reads.some((read) => files.ofNote(at(read).note.id).length > 1);
+  if (isShared) reads.sort((a, b) => byStanding(at(a), at(b)));
+  reviewClaims(link, ids);
+  return transact(link.ws, ids, (tx) => mergeAll(link, tx, reads), {
+    background: true,
+    withCards: true,
+  });
+}

@@ -1,0 +1,33 @@
+import { markAllUnsent } from '../../db/repositories/outboxRepository';
+import { fingerprint } from '../../domain/fingerprint';
+import { logNumber } from '../../sync/format/layout';
+import { completeLines, readLog } from '../../sync/format/recordLog';
+import type { Arrival } from '../../sync/pull';
+import { mergeRecords } from '../mergeRecords';
+import type { Link } from './link';
+import { bytesOf } from './registerNoteFile';
+
+export const logFacts = (text: string) => ({ length: text.length, hash: fingerprint(text) });
+
+export function receiveRecords(link: Link, arrivals: readonly Arrival[]): Promise<void> {
+  const { ws, files } = link;
+  let lostOwn = false;
+  const records = arrivals.flatMap((arrival) => {
+    const bytes = bytesOf(link, arrival);
+    if (!bytes) return [];
+    const { path, tag } = arrival.entry;
+    const text = completeLines(bytes);
+    const before = files.byPath.get(path)?.log;
+    // A log only grows, so one of ours that starts differently was cut short by a crash.
+    if (before && logNumber(ws.deviceId, path) > 0) {
+      lostOwn ||= fingerprint(text.slice(0, before.length)) !== before.hash;
+    }
+    const log = readLog(text);
+    files.put({ path, tag, log: logFacts(text), cause: log.fault });
+    return log.records;
+  });
+  return mergeRecords(ws, records, (tx) => {
+    tx.writes.push(files.takeWrite());
+    if (lostOwn) tx.writes.push(markAllUnsent);
+  });
+}

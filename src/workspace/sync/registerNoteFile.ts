@@ -1,0 +1,87 @@
+import { scanWithinLimits } from '../../domain/notes/noteLimits';
+import { Refusal } from '../../domain/refusal';
+import { FolderError, type FolderEntry } from '../../sync/folder';
+import { idFromPath, isNamedFor, notePath, titleFromPath } from '../../sync/format/fileNames';
+import { roleOf } from '../../sync/format/layout';
+import { isStub, readNoteFile, type NoteFile } from '../../sync/format/noteFile';
+import type { Arrival } from '../../sync/pull';
+import type { KnownFile, KnownNoteFile, NoteFacts } from './knownFiles';
+import type { Link } from './link';
+
+export interface ReadNote {
+  entry: FolderEntry;
+  file: NoteFile;
+  before: NoteFacts | undefined;
+}
+
+/** The bytes of a file that could be read. Otherwise it is skipped, or left for the next round. */
+export function bytesOf(link: Link, { entry, content }: Arrival): Uint8Array | null {
+  if (!(content instanceof FolderError)) return content;
+  const { path } = entry;
+  if (content.fault === 'offline') link.failure ??= content;
+  if (content.fault === 'offline' || content.fault === 'missing') link.wanted.add(path);
+  else link.files.put({ ...link.files.byPath.get(path), path, tag: '', cause: content.message });
+  return null;
+}
+
+/** An empty file is a new note, unless it is where a write of the app's was under way. */
+function isUnfinished(link: Link, path: string, bytes: Uint8Array, known?: KnownFile): boolean {
+  if (!isStub(bytes)) return false;
+  if (bytes.length > '---\n'.length || (known?.note && known.note.kind !== 'plain')) return true;
+  return [...link.pending].some((id) => {
+    const note = link.ws.notes.get(id);
+    return (
+      note && !known?.note && [0, 1].some((n) => notePath(note.folder, note.title, id, n) === path)
+    );
+  });
+}
+
+function factsOf(path: string, file: NoteFile, before: NoteFacts | undefined, now: number) {
+  const { header, hash, frame } = file;
+  const inTrash = roleOf(path) === 'trash';
+  const intact = file.whole && header?.deleted === inTrash;
+  if (inTrash && !intact) return undefined;
+  // A file whose header was wiped is still the note that was there.
+  const claim = header?.id ?? before?.claim ?? idFromPath(path);
+  const facts: NoteFacts = {
+    kind: !header ? 'plain' : !intact ? 'edited' : inTrash ? 'trash' : 'whole',
+    claim,
+    id: claim,
+    title: header?.title ?? titleFromPath(path),
+    named: !header || isNamedFor(path, header.title, claim),
+    seen: header?.seen ?? {},
+    hash,
+    frame,
+    addedAt: before?.addedAt ?? now,
+  };
+  return before?.twin && before.hash === hash ? { ...facts, twin: true } : facts;
+}
+
+/** Parses a file and enters it among the known files. Null if it is no note, or was skipped. */
+export function registerNoteFile(link: Link, arrival: Arrival): ReadNote | null {
+  const bytes = bytesOf(link, arrival);
+  if (!bytes) return null;
+  const { entry } = arrival;
+  const { path, tag } = entry;
+  const known = link.files.byPath.get(path);
+  const before = known?.note;
+  if (isUnfinished(link, path, bytes, known)) {
+    const cause = 'It is empty, or has not fully arrived.';
+    link.files.put({ path, tag, note: before, cause, stub: true });
+    return null;
+  }
+  try {
+    const file = readNoteFile(bytes);
+    scanWithinLimits(file.body);
+    const note = factsOf(path, file, before, link.ws.now());
+    link.files.put({ path, tag, note });
+    return note ? { entry, file, before } : null;
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    link.files.put({ path, tag, note: before, cause: error.message });
+    return null;
+  }
+}
+
+export const knownNoteAt = ({ files }: Link, path: string) =>
+  files.byPath.get(path) as KnownNoteFile;

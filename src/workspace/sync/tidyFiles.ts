@@ -1,0 +1,56 @@
+import { FolderError } from '../../sync/folder';
+import { folderOf, notePath, pathKey } from '../../sync/format/fileNames';
+import type { KnownNoteFile } from './knownFiles';
+import { readAgain, succeeded, type Link } from './link';
+import { homeOf, isIntact, isReadable, isTrash } from './ownership';
+import { knownNoteAt } from './registerNoteFile';
+import { includes, isOutside } from './seen';
+
+/** Never true both ways, so two devices cannot each remove the file that the other kept. */
+function supersedes(home: KnownNoteFile, { note }: KnownNoteFile): boolean {
+  if (note.twin || !includes(home.note.seen, note.seen)) return false;
+  return !includes(note.seen, home.note.seen) || (home.note.named && !note.named);
+}
+
+/** A title that changed only in case cannot go by way of a new file, which would be the same one. */
+async function matchCase(link: Link, file: KnownNoteFile): Promise<void> {
+  const { path, note } = file;
+  const wanted = notePath(folderOf(path), note.title, note.id, 0);
+  if (pathKey(wanted) !== pathKey(path) || wanted.normalize() === path.normalize()) return;
+  if (path.endsWith(`${note.title}.MD`) || link.files.named(path).length > 1) return;
+  try {
+    await link.remote.folder.move(path, wanted);
+  } catch (error) {
+    if (!(error instanceof FolderError)) throw error;
+    link.wantsListing = true;
+    return;
+  }
+  link.files.drop(path);
+  readAgain(link, { ...file, path: wanted });
+}
+
+/**
+ * Removes the files that a note has outgrown: its old name, a conflict copy, its place in the trash.
+ * `written` is where this device has just put the note. Resolves to whether all is done.
+ */
+export async function tidyFiles(link: Link, id: string, written?: string): Promise<boolean> {
+  const { files } = link;
+  const note = link.ws.notes.get(id);
+  if (!note || isOutside(note)) return true;
+  const home = written
+    ? knownNoteAt(link, written)
+    : homeOf(files, id, note.presence === 'deleted');
+  if (!home || !isIntact(home) || home.tag === '') return true;
+
+  const outgrown = files.ofNote(id).filter((file) => {
+    if (file.path === home.path || !isReadable(files, file) || file.tag === '') return false;
+    // Another program's file goes only when the user has renamed or deleted the note here.
+    return isIntact(file) ? supersedes(home, file) : written !== undefined;
+  });
+  const removals = outgrown.map(({ path, tag }) => ({ path, bytes: null, over: tag }));
+  const outcomes = await link.remote.push(removals);
+  const removed = removals.filter(({ path }, index) => succeeded(link, path, outcomes[index]));
+  for (const { path } of removed) files.drop(path);
+  if (written && !isTrash(home)) await matchCase(link, home);
+  return removed.length === removals.length;
+}
