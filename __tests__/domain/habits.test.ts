@@ -1,33 +1,35 @@
 import fc from 'fast-check';
-import { shiftDay, weekdayOf } from '../../src/domain/dates/day';
+import { shiftDay } from '../../src/domain/dates/day';
+import { checksByHabit, isChecked } from '../../src/domain/habits/checks';
 import {
   canChangeCheck,
   describeWeekdays,
   EVERY_DAY,
   reschedule,
   startedOn,
+  isScheduled,
 } from '../../src/domain/habits/schedule';
 import { currentStreak, longestStreak } from '../../src/domain/habits/streaks';
 import { weeklyRates } from '../../src/domain/habits/weeklyRates';
+import { checksOn } from '../support/habitChecks';
 
 const habit = (from, weekdays = EVERY_DAY) => ({
   createdAt: from,
   schedules: [{ from, weekdays }],
 });
-const checks = (...days) => Set.prototype.has.bind(new Set(days));
 
 test('an unchecked today keeps the streak, and a check adds to it', () => {
   const daily = habit('2027-01-01');
-  expect(currentStreak(daily, checks('2027-01-04', '2027-01-05'), '2027-01-06')).toBe(2);
-  expect(currentStreak(daily, checks('2027-01-04', '2027-01-05', '2027-01-06'), '2027-01-06')).toBe(
-    3,
-  );
-  expect(currentStreak(daily, checks('2027-01-04', '2027-01-05'), '2027-01-07')).toBe(0);
+  expect(currentStreak(daily, checksOn('2027-01-04', '2027-01-05'), '2027-01-06')).toBe(2);
+  expect(
+    currentStreak(daily, checksOn('2027-01-04', '2027-01-05', '2027-01-06'), '2027-01-06'),
+  ).toBe(3);
+  expect(currentStreak(daily, checksOn('2027-01-04', '2027-01-05'), '2027-01-07')).toBe(0);
 });
 
 test('unscheduled days are skipped, and ISO weeks cross the new year', () => {
   const monWedFri = habit('2026-12-28', [1, 3, 5]);
-  const checked = checks('2026-12-28', '2026-12-30', '2027-01-01', '2027-01-04');
+  const checked = checksOn('2026-12-28', '2026-12-30', '2027-01-01', '2027-01-04');
   expect(currentStreak(monWedFri, checked, '2027-01-05')).toBe(4);
   const weeks = weeklyRates(monWedFri, checked, '2027-01-05');
   expect(weeks.slice(-2)).toEqual([
@@ -40,7 +42,7 @@ test('unscheduled days are skipped, and ISO weeks cross the new year', () => {
 test('a new schedule leaves past streaks and rates alone', () => {
   const mondays = habit('2026-12-21', [1]);
   const daily = { ...mondays, schedules: reschedule(mondays, EVERY_DAY, '2027-01-05') };
-  const checked = checks('2026-12-21', '2026-12-28', '2027-01-04', '2027-01-05');
+  const checked = checksOn('2026-12-21', '2026-12-28', '2027-01-04', '2027-01-05');
   expect(currentStreak(daily, checked, '2027-01-05')).toBe(4);
   expect(
     weeklyRates(daily, checked, '2027-01-05')
@@ -52,7 +54,7 @@ test('a new schedule leaves past streaks and rates alone', () => {
 
 test('a check on an unscheduled day counts for neither streak nor rate', () => {
   const mondays = habit('2027-01-04', [1]);
-  const checked = checks('2027-01-05');
+  const checked = checksOn('2027-01-05');
   expect(longestStreak(mondays, checked, '2027-01-06')).toBe(0);
   expect(weeklyRates(mondays, checked, '2027-01-06').at(-1)).toMatchObject({ checked: 0, rate: 0 });
 });
@@ -60,11 +62,12 @@ test('a check on an unscheduled day counts for neither streak nor rate', () => {
 test('an earlier start counts in the rate, and survives a schedule change', () => {
   const moved = startedOn(habit('2027-01-06'), '2027-01-04');
   const changed = { ...moved, schedules: reschedule(moved, [7], '2027-01-06') };
-  expect(weeklyRates(changed, checks('2027-01-04'), '2027-01-06').at(-1).rate).toBe(0.5);
+  expect(weeklyRates(changed, checksOn('2027-01-04'), '2027-01-06').at(-1).rate).toBe(0.5);
 });
 
 test('a streak has no cap, and runs over leap days', () => {
-  expect(currentStreak(habit('2022-01-06'), (day) => day >= '2022-01-06', '2027-01-06')).toBe(1827);
+  const days = Array.from({ length: 1827 }, (_, back) => shiftDay('2027-01-06', -back));
+  expect(currentStreak(habit('2022-01-06'), checksOn(...days), '2027-01-06')).toBe(1827);
 });
 
 test('checks change today and on the seven days before it', () => {
@@ -82,23 +85,38 @@ test('schedules are described in words', () => {
   ]);
 });
 
-test('streaks agree with counting runs forwards', () => {
+test('checks are kept apart by habit, and one that was taken back is gone', () => {
+  const records = new Map([
+    ['a/2027-01-05', true],
+    ['ab/2027-01-06', true],
+    ['a/2027-01-04', null],
+    ['a/2027-01-03', true],
+  ]);
+  const days = ['2027-01-03', '2027-01-04', '2027-01-05', '2027-01-06'];
+  const checkedOf = (id) => days.filter((day) => isChecked(checksByHabit(records).get(id), day));
+  expect([checkedOf('a'), checkedOf('ab')]).toEqual([['2027-01-03', '2027-01-05'], ['2027-01-06']]);
+});
+
+test('streaks agree with counting runs forwards, across a change of schedule', () => {
   const start = '2024-01-20';
+  const weekdays = fc.subarray(EVERY_DAY, { minLength: 1 });
   const marks = fc.array(fc.nat(9).map(Boolean), { minLength: 1, maxLength: 90, size: 'max' });
   fc.assert(
-    fc.property(fc.subarray(EVERY_DAY, { minLength: 1 }), marks, (weekdays, marked) => {
+    fc.property(weekdays, weekdays, fc.nat(60), marks, (before, after, changeAt, marked) => {
+      const first = habit(start, before);
+      const changed = { ...first, schedules: reschedule(first, after, shiftDay(start, changeAt)) };
       const days = marked.map((_, index) => shiftDay(start, index));
       const today = days.at(-1);
-      const checked = checks(...days.filter((_, index) => marked[index]));
+      const checked = days.filter((_, index) => marked[index]);
       const runs = days
-        .filter((day) => weekdays.includes(weekdayOf(day)) && (day !== today || checked(day)))
-        .map((day) => (checked(day) ? 'x' : ' '))
+        .filter((day) => isScheduled(changed, day) && (day !== today || checked.includes(day)))
+        .map((day) => (checked.includes(day) ? 'x' : ' '))
         .join('')
         .split(' ')
         .map((run) => run.length);
-      expect(currentStreak(habit(start, weekdays), checked, today)).toBe(runs.at(-1));
-      expect(longestStreak(habit(start, weekdays), checked, today)).toBe(Math.max(...runs));
+      expect(currentStreak(changed, checksOn(...checked), today)).toBe(runs.at(-1));
+      expect(longestStreak(changed, checksOn(...checked), today)).toBe(Math.max(...runs));
     }),
-    { seed: 7 },
+    { seed: 7, numRuns: 500 },
   );
 });

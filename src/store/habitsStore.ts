@@ -1,6 +1,5 @@
-import { useMemo } from 'react';
 import { create } from 'zustand';
-import { checkKey, type IsChecked } from '../domain/habits/checks';
+import { checksByHabit, NO_CHECKS, type Checks } from '../domain/habits/checks';
 import type { Habit } from '../domain/habits/habitSchema';
 import * as habits from '../workspace/habits';
 import { action, onChange, request, workspace } from './session';
@@ -15,8 +14,10 @@ function readHabits() {
   };
 }
 
-/** Years of checks are read where they lie. A new function tells the screens that some changed. */
-const readChecks = () => ({ hasCheck: (key: string) => workspace.records.check.get(key) === true });
+const readChecks = () => ({
+  checks: checksByHabit(workspace.records.check),
+  hasCheck: (key: string) => workspace.records.check.get(key) === true,
+});
 
 export const useHabitsStore = create(() => ({ ...readHabits(), ...readChecks() }));
 
@@ -31,9 +32,8 @@ export function useHabit(id: string): Habit | undefined {
   );
 }
 
-export function useHabitChecks(id: string): IsChecked {
-  const hasCheck = useHabitsStore((state) => state.hasCheck);
-  return useMemo<IsChecked>(() => (day) => hasCheck(checkKey(id, day)), [hasCheck, id]);
+export function useHabitChecks(id: string): Checks {
+  return useHabitsStore((state) => state.checks.get(id) ?? NO_CHECKS);
 }
 
 export const saveHabit = request(habits.saveHabit);

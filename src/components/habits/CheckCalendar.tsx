@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { dateOf, shiftDay, weekdayOf, type Day } from '../../domain/dates/day';
+import { isChecked } from '../../domain/habits/checks';
 import type { Habit } from '../../domain/habits/habitSchema';
 import { WEEKDAY_NAMES } from '../../domain/habits/schedule';
 import { useHabitChecks } from '../../store/habitsStore';
@@ -19,7 +20,7 @@ const monthOf = (day: Day) =>
 
 export function CheckCalendar({ habit, today }: { habit: Habit; today: Day }) {
   const muted = { color: useColours().onSurfaceVariant };
-  const isChecked = useHabitChecks(habit.id);
+  const checks = useHabitChecks(habit.id);
   const [pagesBack, setPagesBack] = useState(0);
   const last = shiftDay(today, 7 - weekdayOf(today) - pagesBack * PAGE_DAYS);
   const first = shiftDay(last, 1 - PAGE_DAYS);
@@ -60,7 +61,7 @@ export function CheckCalendar({ habit, today }: { habit: Habit; today: Day }) {
                 habit={habit}
                 day={day}
                 today={today}
-                checked={isChecked(day)}
+                checked={isChecked(checks, day)}
               />
             );
           })}

@@ -2,6 +2,7 @@ import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { type Day } from '../../domain/dates/day';
+import { isChecked } from '../../domain/habits/checks';
 import type { Habit } from '../../domain/habits/habitSchema';
 import { describeWeekdays, isScheduled, weekdaysOn } from '../../domain/habits/schedule';
 import { currentStreak, describeStreak } from '../../domain/habits/streaks';
@@ -17,10 +18,10 @@ import { Touchable } from '../Touchable';
 
 export const HabitRow = memo(function HabitRow({ habit, today }: { habit: Habit; today: Day }) {
   const colours = useColours();
-  const isChecked = useHabitChecks(habit.id);
-  const streak = useMemo(() => currentStreak(habit, isChecked, today), [habit, isChecked, today]);
+  const checks = useHabitChecks(habit.id);
+  const streak = useMemo(() => currentStreak(habit, checks, today), [habit, checks, today]);
   const rest = isScheduled(habit, today) ? '' : ' · Not today';
-  const checked = isChecked(today);
+  const checked = isChecked(checks, today);
   const streakColour = checked && streak > 0 ? colours.primary : colours.onSurfaceVariant;
 
   return (

@@ -1,49 +1,44 @@
-import { shiftDay, weekdayOf, type Day } from '../dates/day';
-import type { IsChecked } from './checks';
-import { weekdaysOn, type Scheduled } from './schedule';
+import type { Day } from '../dates/day';
+import { dayNumber, type Checks } from './checks';
+import type { Scheduled } from './schedule';
 
-/** The day before each day that a streak has walked over. Every habit walks the same days. */
-const daysBefore = new Map<Day, Day>();
-
-function dayBefore(day: Day): Day {
-  let before = daysBefore.get(day);
-  if (before === undefined) {
-    // Only the first of a month needs the calendar, which is a hundred times slower.
-    const date = Number(day.slice(8)) - 1;
-    before = date > 0 ? day.slice(0, 8) + String(date).padStart(2, '0') : shiftDay(day, -1);
-    daysBefore.set(day, before);
-  }
-  return before;
-}
-
-/** Visits the scheduled days from today backwards, for as long as `visit` returns true. */
-function walkBack(habit: Scheduled, today: Day, visit: (day: Day) => boolean): void {
-  let weekday = weekdayOf(today);
-  for (let day = today; ; day = dayBefore(day), weekday = weekday - 1 || 7) {
-    if (weekdaysOn(habit, day).includes(weekday) && !visit(day)) return;
-  }
-}
-
-/** Scheduled days in a row with a check. An unchecked today does not break it yet. */
-export function currentStreak(habit: Scheduled, isChecked: IsChecked, today: Day): number {
-  let streak = 0;
-  walkBack(habit, today, (day) => {
-    if (!isChecked(day)) return day === today;
-    streak++;
-    return true;
-  });
-  return streak;
-}
-
-export function longestStreak(habit: Scheduled, isChecked: IsChecked, today: Day): number {
+/** Runs of scheduled days with a check, newest first. An unchecked today ends none of them yet. */
+function* runs({ schedules, createdAt }: Scheduled, checks: Checks, today: Day): Generator<number> {
+  const last = dayNumber(today);
+  const first = Math.max(0, dayNumber(createdAt));
+  let day = last;
   let run = 0;
-  let longest = 0;
-  walkBack(habit, today, (day) => {
-    run = isChecked(day) ? run + 1 : 0;
-    longest = Math.max(longest, run);
-    return run > 0 || day >= habit.createdAt;
-  });
-  return longest;
+  for (let index = schedules.length - 1; index >= 0; index--) {
+    const { from, weekdays } = schedules[index]!;
+    // The first schedule also covers the days before it.
+    const start = index > 0 ? dayNumber(from) : 0;
+    const due = weekdays.reduce((bits, weekday) => bits | (1 << (weekday - 1)), 0);
+    const perWeek = new Set(weekdays).size;
+    for (; day >= start; day--) {
+      const met = (checks[Math.floor(day / 7)] ?? 0) & due;
+      const bit = 1 << (day % 7);
+      if (day % 7 === 6 && met === due && day - 6 >= start) {
+        // A whole week without a miss is one step.
+        run += perWeek;
+        day -= 6;
+      } else if (met & bit) {
+        run++;
+      } else if (due & bit && day !== last) {
+        yield run;
+        if (day < first) return;
+        run = 0;
+      }
+    }
+  }
+  yield run;
+}
+
+export function currentStreak(habit: Scheduled, checks: Checks, today: Day): number {
+  return runs(habit, checks, today).next().value;
+}
+
+export function longestStreak(habit: Scheduled, checks: Checks, today: Day): number {
+  return Math.max(...runs(habit, checks, today));
 }
 
 export function describeStreak(days: number): string {

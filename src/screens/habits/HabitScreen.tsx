@@ -23,7 +23,7 @@ export function HabitScreen({ route }: ScreenProps<'Habit'>) {
   const { id } = route.params;
   const today = useToday();
   const habit = useHabit(id);
-  const isChecked = useHabitChecks(id);
+  const checks = useHabitChecks(id);
   const [editing, setEditing] = useState(false);
 
   if (!habit) {
@@ -40,13 +40,13 @@ export function HabitScreen({ route }: ScreenProps<'Habit'>) {
     <Screen back scroll title={habit.name} actions={edit}>
       <Section title={habit.archived ? 'Archived' : describeWeekdays(weekdaysOn(habit, today))}>
         <StreakFigures
-          current={currentStreak(habit, isChecked, today)}
-          longest={longestStreak(habit, isChecked, today)}
+          current={currentStreak(habit, checks, today)}
+          longest={longestStreak(habit, checks, today)}
         />
       </Section>
       <Section title={`Last ${CHART_WEEKS} weeks`}>
         <CardSurface padded>
-          <TrendChart weeks={weeklyRates(habit, isChecked, today)} />
+          <TrendChart weeks={weeklyRates(habit, checks, today)} />
         </CardSurface>
       </Section>
       <Section title="History">
