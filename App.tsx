@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -6,11 +7,13 @@ import { GestureHandlerRootView, KeyboardProvider } from './src/components/input
 import { MessageHost } from './src/components/overlay/MessageHost';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { startPro } from './src/store/proStore';
+import { startSync } from './src/store/syncStore';
 import { ThemeProvider } from './src/theme/ThemeProvider';
 
 void startPro();
 
 export function App() {
+  useEffect(() => void startSync(), []);
   return (
     <GestureHandlerRootView style={styles.fill}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -6,6 +6,7 @@ import { useLayout } from '../hooks/useLayout';
 import { CONTENT_WIDTH, space } from '../theme/metrics';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { StatusBanner } from './StatusBanner';
+import { SyncNotices } from './sync/SyncNotices';
 
 interface Props extends ScreenHeaderProps {
   /** Pads the content and scrolls it. Leave it off when the content brings its own list. */
@@ -23,6 +24,7 @@ export function Screen({ scroll, wide, children, ...header }: Props) {
     <View style={[styles.fill, { paddingBottom: aboveTabBar ? 0 : insets.bottom }]}>
       <ScreenHeader {...header} />
       <StatusBanner />
+      <SyncNotices />
       {scroll ? (
         <KeyboardAwareScrollView bottomOffset={space.xxl} keyboardShouldPersistTaps="handled">
           <View style={[styles.padded, column]}>{children}</View>

@@ -5,6 +5,7 @@ import { goBack, navigate } from '../navigation/navigationRef';
 import { space } from '../theme/metrics';
 import { useColours } from '../theme/useColours';
 import { IconButton } from './IconButton';
+import { SyncIndicator } from './sync/SyncIndicator';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -41,6 +42,7 @@ export function ScreenHeader({ title, subtitle, heading, back, actions }: Screen
           </Text>
         )}
       </View>
+      {!back && <SyncIndicator />}
       {actions}
       {!back && <IconButton icon="magnify" label="Search" onPress={() => navigate('Search')} />}
     </View>

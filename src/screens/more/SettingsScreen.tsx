@@ -5,11 +5,13 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { ClaudeDesktopSetting } from '../../components/settings/ClaudeDesktopSetting';
 import { DefaultFontSetting } from '../../components/settings/DefaultFontSetting';
+import { SyncSettings } from '../../components/sync/SyncSettings';
 import { space } from '../../theme/metrics';
 
 export function SettingsScreen() {
   return (
     <Screen back scroll title="Settings">
+      <SyncSettings />
       <Section title="Default font">
         <CardSurface style={styles.choices}>
           <DefaultFontSetting />
