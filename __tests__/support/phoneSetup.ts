@@ -21,7 +21,3 @@ jest.mock('expo-sqlite', () => ({
 // Views have had this since React Native 0.82, but its Jest stand-ins lack it.
 require('@react-native/jest-preset/jest/MockNativeMethods').default.getBoundingClientRect = () =>
   null;
-jest.mock('../../src/platform/folder', () => {
-  const folder = new (require('../../src/sync/memoryFolder').MemoryFolder)();
-  return { folderSource: { current: async () => folder, onChange: () => () => {} } };
-});

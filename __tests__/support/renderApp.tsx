@@ -2,6 +2,11 @@ import { act, configure, fireEvent, render, screen } from '@testing-library/reac
 import { App } from '../../App';
 import { workspace } from '../../src/store/session';
 
+jest.mock('../../src/platform/folder', () => {
+  const folder = new (require('../../src/sync/memoryFolder').MemoryFolder)();
+  return { folderSource: { current: async () => folder, onChange: () => () => {} } };
+});
+
 // With a cold cache, Babel compiles a lazy screen while the test is waiting for it.
 configure({ asyncUtilTimeout: 30_000 });
 

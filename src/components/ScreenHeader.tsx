@@ -14,10 +14,13 @@ export interface ScreenHeaderProps {
   heading?: ReactNode;
   /** Shows Back, for a screen above the tabs. The tabs show Search instead. */
   back?: boolean;
+  /** For the screen that shows the sync status in full. */
+  hideSync?: boolean;
   actions?: ReactNode;
 }
 
-export function ScreenHeader({ title, subtitle, heading, back, actions }: ScreenHeaderProps) {
+export function ScreenHeader(props: ScreenHeaderProps) {
+  const { title, subtitle, heading, back, hideSync, actions } = props;
   const colours = useColours();
   const { top } = useSafeAreaInsets();
   const paint = { backgroundColor: colours.surface, borderColor: colours.outlineVariant };
@@ -42,7 +45,7 @@ export function ScreenHeader({ title, subtitle, heading, back, actions }: Screen
           </Text>
         )}
       </View>
-      {!back && <SyncIndicator />}
+      {!hideSync && <SyncIndicator />}
       {actions}
       {!back && <IconButton icon="magnify" label="Search" onPress={() => navigate('Search')} />}
     </View>

@@ -10,7 +10,7 @@ import { space } from '../../theme/metrics';
 
 export function SettingsScreen() {
   return (
-    <Screen back scroll title="Settings">
+    <Screen back scroll hideSync title="Settings">
       <SyncSettings />
       <Section title="Default font">
         <CardSurface style={styles.choices}>
