@@ -1,13 +1,9 @@
-import { isPairStart } from '../editor/textEdit';
 import { frontMatterEnd } from '../tasks/frontMatter';
 import { scanTasks } from '../tasks/scanNote';
 import type { TaskLine } from '../tasks/task';
+import { cutUp, LONGEST_BLOCK } from './cutUp';
 import { outlineParser } from './markdown';
 import { piecesOf, type Nesting } from './previewLines';
-
-/** A longer block is cut into several rows, so that only what is on screen is laid out. */
-const LONGEST_BLOCK = 12_000;
-const CUT_LENGTH = 3000;
 
 export interface PreviewRow extends Nesting {
   /** 'block' is any Markdown, 'inline' has no block marks, and 'code' is shown as it is. */
@@ -47,17 +43,3 @@ export function previewRows(text: string): PreviewRow[] {
   return rows;
 }
 
-/** Cuts at line ends where it can, and otherwise between words. */
-function cutUp(source: string): string[] {
-  if (source.length <= LONGEST_BLOCK) return [source];
-  const parts: string[] = [];
-  let start = 0;
-  while (source.length - start > CUT_LENGTH) {
-    const end = start + CUT_LENGTH + Number(isPairStart(source, start + CUT_LENGTH - 1));
-    const part = source.slice(start, end);
-    const gap = part.includes('\n') ? part.lastIndexOf('\n') : part.lastIndexOf(' ');
-    parts.push(gap < 0 ? part : part.slice(0, gap));
-    start = gap < 0 ? end : start + gap + 1;
-  }
-  return [...parts, source.slice(start)];
-}

@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+import type { Point } from '../../domain/graph/camera';
+import type { GraphController } from './GraphController';
+
+export interface SurfaceProps {
+  controller: GraphController;
+  /** A tap that no label took, measured from the top left. */
+  onTap: (at: Point) => void;
+  children: ReactNode;
+}

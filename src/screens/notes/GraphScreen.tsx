@@ -1,0 +1,46 @@
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { GraphView } from '../../components/graph/GraphView';
+import { Hint } from '../../components/Hint';
+import { Screen } from '../../components/Screen';
+import { buildGraph } from '../../domain/graph/noteGraph';
+import { useNoteList } from '../../hooks/useNoteList';
+import { useProGate } from '../../hooks/useProGate';
+import { useNotesStore } from '../../store/notesStore';
+import { space } from '../../theme/metrics';
+
+const counted = (count: number, thing: string) => `${count.toLocaleString()} ${thing}${count === 1 ? '' : 's'}`;
+
+function NotesGraph() {
+  const notes = useNoteList();
+  const titles = useNotesStore((state) => state.titles);
+  const graph = useMemo(() => buildGraph(notes, (key) => titles.get(key)?.[0]), [notes, titles]);
+  const summary = `${counted(graph.nodes.length, 'note')} · ${counted(graph.edges.length, 'link')}`;
+  return (
+    <Screen back wide title="Graph" actions={<Hint style={styles.summary}>{summary}</Hint>}>
+      {notes.length === 0 ? (
+        <EmptyState icon="graph-outline" message="Write some notes and link them with [[Title]] to see how they connect." />
+      ) : (
+        <GraphView graph={graph} />
+      )}
+    </Screen>
+  );
+}
+
+export function GraphScreen() {
+  const { isPro, requirePro } = useProGate();
+  if (isPro) return <NotesGraph />;
+  return (
+    <Screen back title="Graph">
+      <EmptyState icon="graph-outline" message="See how your notes connect, with Pro.">
+        <Button kind="filled" label="See Pro" onPress={() => requirePro('graph', () => {})} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { maxWidth: '55%', paddingHorizontal: space.md, textAlign: 'right' },
+});

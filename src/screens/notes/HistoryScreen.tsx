@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { CardSurface } from '../../components/CardSurface';
+import { EmptyState } from '../../components/EmptyState';
+import { useVersions } from '../../components/history/useVersions';
+import { VersionSheet } from '../../components/history/VersionSheet';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { Loading } from '../../components/Loading';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { fullMoment } from '../../domain/dates/momentWords';
+import { useProGate } from '../../hooks/useProGate';
+import { useToday } from '../../hooks/useToday';
+import { goBack, openNote } from '../../navigation/navigationRef';
+import type { ScreenProps } from '../../navigation/routes';
+import { showMessage } from '../../store/messages';
+import { useNote } from '../../store/notesStore';
+
+export function HistoryScreen({ route }: ScreenProps<'History'>) {
+  const { noteId, versionId } = route.params;
+  const title = useNote(noteId)?.title ?? 'Note';
+  const today = useToday();
+  const { isPro, requirePro } = useProGate();
+  // Text that lost a sync conflict is never behind the paywall.
+  const versions = useVersions(noteId)?.filter(({ reason }) => isPro || reason === 'conflict');
+  const [openId, setOpenId] = useState(versionId);
+  const open = versions?.find(({ id }) => id === openId);
+
+  const onRestored = () => {
+    setOpenId(undefined);
+    goBack();
+    openNote(noteId);
+    showMessage('Version restored');
+  };
+
+  return (
+    <Screen back scroll title="Version history">
+      {!versions && <Loading />}
+      {versions && versions.length > 0 && (
+        <Section title={title}>
+          <CardSurface>
+            {versions.map(({ id, savedAt, reason }) => (
+              <ListRow
+                key={id}
+                testID="version-row"
+                icon={reason === 'conflict' ? 'call-split' : 'history'}
+                title={fullMoment(savedAt, today)}
+                detail={reason === 'conflict' ? 'Kept from a conflicting edit' : undefined}
+                trailing={<Icon name="chevron-right" />}
+                onPress={() => setOpenId(id)}
+              />
+            ))}
+          </CardSurface>
+        </Section>
+      )}
+      {isPro && versions?.length === 0 && (
+        <EmptyState icon="history" message="No earlier versions yet. They are kept as you edit this note." />
+      )}
+      {!isPro && versions && (
+        <EmptyState icon="history" message="Snapshots are kept as you edit. Read and restore them with Pro.">
+          <Button kind="filled" label="See Pro" onPress={() => requirePro('history', () => {})} />
+        </EmptyState>
+      )}
+      {open && (
+        <VersionSheet version={open} title={fullMoment(open.savedAt, today)} onRestored={onRestored} onClose={() => setOpenId(undefined)} />
+      )}
+    </Screen>
+  );
+}
