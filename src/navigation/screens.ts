@@ -21,6 +21,21 @@ export const stackScreens: { name: keyof StackRoutes; title: string; component: 
     component: lazyScreen(async () => (await import('../screens/notes/NoteScreen')).NoteScreen),
   },
   {
+    name: 'Search',
+    title: 'Search',
+    component: lazyScreen(async () => (await import('../screens/notes/SearchScreen')).SearchScreen),
+  },
+  {
+    name: 'History',
+    title: 'Version history',
+    component: lazyScreen(async () => (await import('../screens/notes/HistoryScreen')).HistoryScreen),
+  },
+  {
+    name: 'Graph',
+    title: 'Graph',
+    component: lazyScreen(async () => (await import('../screens/notes/GraphScreen')).GraphScreen),
+  },
+  {
     name: 'Habit',
     title: 'Habit',
     component: lazyScreen(async () => (await import('../screens/habits/HabitScreen')).HabitScreen),

@@ -5,7 +5,7 @@ import type { NoteVersion } from '../../domain/notes/note';
 import { cutUp } from '../../domain/preview/cutUp';
 import { messageOf } from '../../domain/refusal';
 import { useNoteFont } from '../../hooks/useFont';
-import { markReviewed } from '../../store/reviewActions';
+import { markReviewed } from '../../store/noticesStore';
 import { readVersion, restoreVersion } from '../../store/versionsStore';
 import { CONTENT_WIDTH } from '../../theme/metrics';
 import { useColours } from '../../theme/useColours';

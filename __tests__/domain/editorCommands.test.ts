@@ -1,0 +1,103 @@
+import fc from 'fast-check';
+import { continueList, indent, insertWebLink, outdent, setDueDate, toggleCheckbox } from '../../src/domain/editor/commands';
+import { endOfFieldLine, fromFieldText, toFieldText } from '../../src/domain/editor/fieldText';
+import { keepSelection } from '../../src/domain/editor/keepSelection';
+import { partsOf } from '../../src/domain/editor/noteParts';
+import { applyEdit, changeBetween } from '../../src/domain/editor/textEdit';
+
+/** One ‸ is the caret; two hold a selection. */
+function fieldOf(marked) {
+  const [before, inside = '', after] = marked.split('‸');
+  const end = before.length + (after === undefined ? 0 : inside.length);
+  return { text: marked.replaceAll('‸', ''), selection: { start: before.length, end } };
+}
+
+function mark(text, { start, end }) {
+  const inside = start === end ? '' : `${text.slice(start, end)}‸`;
+  return `${text.slice(0, start)}‸${inside}${text.slice(end)}`;
+}
+
+function after(command, marked) {
+  const field = fieldOf(marked);
+  const edit = command(field);
+  return edit && mark(applyEdit(field.text, edit), edit.selection);
+}
+
+test.each([
+  ['- [x] Milk‸', '- [x] Milk\n- [ ] ‸'],
+  ['>   * [ ] Milk‸\nEnd', '>   * [ ] Milk\n>   * [ ] ‸\nEnd'],
+  ['9) Milk‸', '9) Milk\n10) ‸'],
+  ['- [ ] Milk‸Eggs', '- [ ] Milk\n- [ ] ‸Eggs'],
+  ['- [ ] Milk\n- [ ] ‸', '- [ ] Milk\n‸'],
+  ['- [ ] Milk\n    - [ ] ‸', '- [ ] Milk\n- [ ] ‸'],
+  ['‸- [ ] Milk', null],
+  ['Milk‸', null],
+  ['* * *‸', null],
+  ['```\n- [ ] Milk‸\n```', null],
+])('Enter in %j', (before, expected) => {
+  expect(after(continueList, before)).toBe(expected);
+});
+
+const tomorrow = setDueDate('2027-01-07');
+test.each([
+  [toggleCheckbox, '‸', '- [ ] ‸'],
+  [toggleCheckbox, 'One\nMi‸lk', 'One\n- [ ] Mi‸lk'],
+  [toggleCheckbox, '  1. Milk‸', '  1. [ ] Milk‸'],
+  [toggleCheckbox, '- [x] Milk‸', 'Milk‸'],
+  [toggleCheckbox, '‸Milk\n\n- [x] Eggs\n‸Jam', '‸- [ ] Milk\n\n- [x] Eggs‸\nJam'],
+  [indent, '- [ ] Mi‸lk', '    - [ ] Mi‸lk'],
+  [indent, '\t- Milk‸', '\t\t- Milk‸'],
+  [outdent, '        - Milk‸', '    - Milk‸'],
+  [outdent, '>   - Milk‸', '> - Milk‸'],
+  [outdent, '> - Milk‸', null],
+  [tomorrow, 'Milk‸', '- [ ] Milk‸ @2027-01-07'],
+  [tomorrow, '- [ ] Mi‸lk @2027-03-01 now', '- [ ] Mi‸lk @2027-01-07 now'],
+  [tomorrow, '‸', '- [ ] ‸ @2027-01-07'],
+  [setDueDate(null), '- [ ] Milk @2027-03-01‸', '- [ ] Milk‸'],
+  [setDueDate(null), 'Milk‸', null],
+  [insertWebLink({ url: 'https://a.example/x_(y)', title: 'A [b]' }), '‸See‸', 'See [A \\[b\\]](https://a.example/x_\\(y\\))‸'],
+])('toolbar case %#', (command, before, expected) => {
+  expect(after(command, before)).toBe(expected);
+});
+
+test.each([
+  ['- [ ] a\npe‸ar', '- [x] a\npe‸ar'],
+  ['pe‸ar', 'New line\npe‸ar'],
+  ['[[Pond]] pe‸ar‸ [[Pond]]', '[[Big lake]] pe‸ar‸ [[Big lake]]'],
+  ['pear‸', 'pear‸\nNew line'],
+])('an outside change keeps the caret of %j', (before, expected) => {
+  const { text } = fieldOf(expected);
+  expect(mark(text, keepSelection(fieldOf(before), text))).toBe(expected);
+});
+
+test('typing keeps the line ends of a file from Windows', () => {
+  expect(fromFieldText('a\r\nb\nc\r\n', 'a\nb\nc!\nd\n')).toBe('a\r\nb\nc!\r\nd\r\n');
+  expect(fromFieldText('a\r\nb\r\n', 'ab\n')).toBe('ab\r\n');
+});
+
+test('a body always reads back as what was typed, and a change never splits an emoji', () => {
+  const text = (...units) => fc.string({ unit: fc.constantFrom('a', '🌱', '🌲', '\n', ...units) });
+  fc.assert(
+    fc.property(text('\r\n', '\r'), text(), (body, typed) => {
+      expect(toFieldText(fromFieldText(body, typed))).toBe(typed);
+      expect(changeBetween(body, typed).insert.isWellFormed()).toBe(true);
+    }),
+    { seed: 1, numRuns: 2000 },
+  );
+});
+
+test('a line past the end is the end', () => {
+  expect([0, 1, 2, 9].map((line) => endOfFieldLine('ab\n\ncd', line))).toEqual([2, 3, 6, 6]);
+});
+
+test('the parts of a long note hold all of it', () => {
+  const lines = 'A line of a long note\n'.repeat(50_000);
+  const oneLine = `a${'🌱'.repeat(250_000)}`;
+  const cut = (text) => partsOf(text).map(({ start, end }) => text.slice(start, end));
+  expect(cut(lines).join('\n')).toBe(lines);
+  expect(cut(oneLine).join('')).toBe(oneLine);
+  for (const part of [...cut(lines), ...cut(oneLine)]) {
+    expect(part.length).toBeLessThanOrEqual(110_000);
+    expect(part.isWellFormed()).toBe(true);
+  }
+});

@@ -1,0 +1,44 @@
+import { cameraFitting, panned, project, zoomed } from '../../src/domain/graph/camera';
+import { layOut } from '../../src/domain/graph/layOut';
+import { buildGraph } from '../../src/domain/graph/noteGraph';
+import { nodeNear, sceneOf } from '../../src/domain/graph/scene';
+
+const graphOf = (links) =>
+  buildGraph(
+    Object.entries(links).map(([id, keys]) => ({ id, title: id, links: keys })),
+    (key) => (key in links ? key : undefined),
+  );
+const distance = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
+const mean = (numbers) => numbers.reduce((sum, number) => sum + number) / numbers.length;
+
+test('a pair has one edge; links to itself or to nothing have none', () => {
+  const { edges } = graphOf({ a: ['b', 'b#part', 'a', 'gone'], b: ['a'], c: [] });
+  expect(edges.map(({ source, target }) => source.id + target.id)).toEqual(['ab']);
+});
+
+test.each([20, 700])('in a layout of %i notes, linked ones end up close', (count) => {
+  const half = count / 2;
+  const graph = graphOf(Object.fromEntries(Array.from({ length: count }, (_, i) => [i, i < half ? [`${i + half}`] : []])));
+  Array.from(layOut(graph));
+  const linked = mean(graph.edges.map(({ source, target }) => distance(source, target)));
+  const unlinked = mean(graph.nodes.slice(1).map((node, i) => distance(node, graph.nodes[i])));
+  expect(linked).toBeGreaterThan(40);
+  expect(linked).toBeLessThan(unlinked / 2);
+});
+
+test('a fitted scene names every note of a small graph, and a tap finds the one under it', () => {
+  const graph = graphOf({ a: ['b'], b: ['c'], c: [], d: [] });
+  Array.from(layOut(graph));
+  const view = { width: 390, height: 700 };
+  const camera = cameraFitting(graph.nodes, view);
+  const { labels } = sceneOf(graph, camera, view, view);
+  expect(labels.map(({ node }) => node.id).sort()).toEqual(['a', 'b', 'c', 'd']);
+  expect(nodeNear(graph.nodes, camera, labels[2], 22)).toBe(labels[2].node);
+  expect(sceneOf(graph, panned(camera, { x: 5000, y: 0 }), view, view).dots).toBe('');
+});
+
+test('zooming keeps the spot under the pointer still', () => {
+  const camera = { x: 10, y: 20, scale: 0.5 };
+  const spot = { x: 110, y: -60 };
+  expect(project(spot, zoomed(camera, 4, project(spot, camera)))).toEqual(project(spot, camera));
+});
