@@ -21,7 +21,7 @@ test.each([
   ['.*', 'a .* b', '.*'],
   ["'; DROP %_", "x'; drop %_ y", "'; drop %_"],
 ])('%j is found in %j', (query, text, match) => {
-  const lead = 'ﬁrst é line 🌱\n'.repeat(700);
+  const lead = 'ﬁrst é line 🌿\n'.repeat(700);
   const [{ snippet }] = searchNotes(notesOf({ N: lead + text }), query).hits;
   expect(snippet.match).toBe(match);
   expect(snippet.offset).toBe(lead.length + text.indexOf(match));

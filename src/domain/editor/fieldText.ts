@@ -11,11 +11,14 @@ export function toFieldText(body: string): string {
 export function fromFieldText(body: string, typed: string): string {
   if (!body.includes('\r')) return typed;
   const change = changeBetween(toFieldText(body), typed);
-  return applyEdit(body, {
+  const lineBreak = lineBreakOf(body);
+  const edited = applyEdit(body, {
     start: bodyOffset(body, change.start),
     end: bodyOffset(body, change.end),
-    insert: change.insert.replaceAll('\n', lineBreakOf(body)),
+    insert: change.insert.replaceAll('\n', lineBreak),
   });
+  // A lone \r that ends up beside a \n would turn two line ends into one.
+  return toFieldText(edited) === typed ? edited : typed.replaceAll('\n', lineBreak);
 }
 
 /** Where a line, counted from 0, ends in a field. Past the last line, the end of the text. */

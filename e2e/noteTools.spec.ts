@@ -1,0 +1,80 @@
+import type { Page } from '@playwright/test';
+import { readFileSync } from 'node:fs';
+import { expectAccessible } from './support/axe';
+import { expect, test } from './support/fixtures';
+import { button, noteBody, openListed } from './support/notes';
+import { unlockPro } from './support/pro';
+
+test('restoring the older of two snapshots keeps the replaced text', async ({ app, page }) => {
+  await unlockPro(app);
+  await app.open('/notes');
+  await button(page, 'New note').click();
+  await noteBody(page).fill('First');
+  await button(page, 'Back').click();
+  await button(page, 'Untitled').click();
+  await noteBody(page).fill('Second');
+  await button(page, 'Back').click();
+  await button(page, 'Untitled').click();
+  await noteBody(page).fill('Third');
+
+  const versions = page.getByTestId('version-row');
+  await button(page, 'Version history').click();
+  await expect(versions).toHaveCount(2);
+  await versions.last().click();
+  await expect(page.getByTestId('version-body')).toHaveText('First');
+  await expectAccessible(page);
+  await button(page, 'Restore').click();
+  await expect(noteBody(page)).toHaveValue('First');
+
+  await button(page, 'Version history').click();
+  await expect(versions).toHaveCount(3);
+  await versions.first().click();
+  await expect(page.getByTestId('version-body')).toHaveText('Third');
+});
+
+async function download(page: Page, name: string) {
+  const [file] = await Promise.all([page.waitForEvent('download'), button(page, name).click()]);
+  return { name: file.suggestedFilename(), text: readFileSync(await file.path(), 'utf8') };
+}
+
+test('history, export and fonts ask for Pro; then notes export as one file', async ({ app, page }) => {
+  app.folder.write({ 'Café.md': '- [ ] Order beans ☕', 'Garden.md': 'Weed' });
+  await app.open('/notes');
+  await openListed(page, 'Café');
+  for (const feature of ['Version history', 'Export', 'Font']) {
+    await button(page, feature).click();
+    await expect(button(page, 'Buy lifetime')).toBeVisible();
+    await button(page, 'Back').click();
+  }
+
+  await unlockPro(app);
+  await app.open('/notes');
+  await openListed(page, 'Café');
+  const one = await download(page, 'Export');
+  expect(one.name).toBe('Café.md');
+  expect(one.text).toMatch(/^# Café\n\n---\ncreated: .+\nupdated: .+\n---\n\n- \[ \] Order beans ☕\n$/);
+
+  await app.open('/more');
+  const all = await download(page, 'Export all');
+  expect(all.text).toContain(one.text);
+  expect(all.text).toMatch(/^# Garden\n[^#]+Weed$/m);
+});
+
+test('a note keeps its own font, and the others follow the default', async ({ app, page }) => {
+  app.folder.write({ 'Poem.md': 'Roses', 'List.md': 'Milk' });
+  await unlockPro(app);
+  await app.open('/settings');
+  await page.getByRole('radio', { name: 'Lora' }).click();
+  await app.open('/notes');
+  await openListed(page, 'Poem');
+  await button(page, 'Font').click();
+  await page.getByRole('radio', { name: 'Caveat' }).click();
+  await expect.poll(() => app.folder.read('Poem.md')).toContain('Caveat');
+
+  await app.restart('/notes');
+  await openListed(page, 'Poem');
+  await expect(noteBody(page)).toHaveCSS('font-family', /Caveat/);
+  await button(page, 'Back').click();
+  await openListed(page, 'List');
+  await expect(noteBody(page)).toHaveCSS('font-family', /Lora/);
+});
