@@ -3,7 +3,10 @@ import { expect, PHONE, test } from './support/fixtures';
 import { button, noteBody, noteTitle, openListed, selectionOf } from './support/notes';
 import { dayFromNow } from './support/sampleNotes';
 
-test('a note is written with Enter, Tab and the toolbar, all of which can be undone', async ({ app, page }) => {
+test('a note is written with Enter, Tab and the toolbar, all of which can be undone', async ({
+  app,
+  page,
+}) => {
   await app.open('/notes');
   await expect(page.getByText('No notes yet. Start writing.')).toBeVisible();
   await button(page, 'New note').click();
@@ -29,10 +32,15 @@ test('a note is written with Enter, Tab and the toolbar, all of which can be und
   await button(page, 'Add saved link').click();
   await page.getByLabel('URL').fill('https://shop.example/');
   await button(page, 'Save').click();
-  await expect(noteBody(page)).toHaveValue(/^- \[ \] Milk\nSee \[.+\]\(https:\/\/shop.example\/\)$/);
+  await expect(noteBody(page)).toHaveValue(
+    /^- \[ \] Milk\nSee \[.+\]\(https:\/\/shop.example\/\)$/,
+  );
 });
 
-test('a change by another program leaves the caret on its word, and line ends as they were', async ({ app, page }) => {
+test('a change by another program leaves the caret on its word, and line ends as they were', async ({
+  app,
+  page,
+}) => {
   app.folder.write({ 'Fruit.md': 'apple\r\npear\r\nplum\r\n' });
   await app.open('/notes');
   await openListed(page, 'Fruit');
@@ -48,7 +56,10 @@ test('a change by another program leaves the caret on its word, and line ends as
   expect((await selectionOf(page)).before).toBe('fig\napple\npear tart\nlime');
 });
 
-test('a taken title and an oversized paste are refused in place, and nothing is lost', async ({ app, page }) => {
+test('a taken title and an oversized paste are refused in place, and nothing is lost', async ({
+  app,
+  page,
+}) => {
   app.folder.write({ 'Pond.md': 'Carp', 'Lake.md': 'Pike' });
   await app.open('/notes');
   await openListed(page, 'Pond');
@@ -67,7 +78,10 @@ test('a taken title and an oversized paste are refused in place, and nothing is 
   await expect(page.getByText('up to 2 MB')).toBeHidden();
 });
 
-test('a very long note opens at the part with the match, and saves whole', async ({ app, page }) => {
+test('a very long note opens at the part with the match, and saves whole', async ({
+  app,
+  page,
+}) => {
   const filler = 'A line of a very long note\n'.repeat(18_000);
   app.folder.write({ 'Log.md': `${filler}needle\n${filler}` });
   await app.open('/search');
@@ -78,7 +92,9 @@ test('a very long note opens at the part with the match, and saves whole', async
   await page.keyboard.type('thread');
   await button(page, 'Next part').click();
   await expect(page.getByText('Part 6 of 10')).toBeVisible();
-  await expect.poll(() => app.folder.read('Log.md')?.endsWith(`\n${filler}thread\n${filler}`)).toBe(true);
+  await expect
+    .poll(() => app.folder.read('Log.md')?.endsWith(`\n${filler}thread\n${filler}`))
+    .toBe(true);
 });
 
 test.describe('on a phone', () => {
@@ -92,7 +108,9 @@ test.describe('on a phone', () => {
     await button(page, 'Back').click();
     const rows = page.getByTestId('note-row').filter({ visible: true });
     await expect(rows.filter({ hasText: 'Call roofer' })).toBeVisible();
-    const [home, plan] = await Promise.all(['Home', 'Plan'].map((name) => button(page, name).boundingBox()));
+    const [home, plan] = await Promise.all(
+      ['Home', 'Plan'].map((name) => button(page, name).boundingBox()),
+    );
     expect(home!.y).toBeLessThan(plan!.y);
     await expectAccessible(page);
 

@@ -29,7 +29,8 @@ test('renaming B to C rewrites A, and the graph joins A and C', async ({ app, pa
   await page.mouse.up();
   await expect.poll(async () => (await place()).x).toBeCloseTo(start.x + 80, -1);
 
-  const gap = async () => Math.hypot((await place()).x - (await place(c)).x, (await place()).y - (await place(c)).y);
+  const gap = async () =>
+    Math.hypot((await place()).x - (await place(c)).x, (await place()).y - (await place(c)).y);
   const near = await gap();
   await page.mouse.wheel(0, -150);
   await expect.poll(gap).toBeGreaterThan(near * 1.2);
@@ -37,7 +38,10 @@ test('renaming B to C rewrites A, and the graph joins A and C', async ({ app, pa
   await expect(noteTitle(page)).toHaveValue('C');
 });
 
-test('an unknown title offers a note, whose link follows a rename and a delete', async ({ app, page }) => {
+test('an unknown title offers a note, whose link follows a rename and a delete', async ({
+  app,
+  page,
+}) => {
   app.folder.write({ 'Week.md': '[[Menú: día 2]]' });
   await unlockPro(app);
   await app.open('/notes');

@@ -37,7 +37,10 @@ async function download(page: Page, name: string) {
   return { name: file.suggestedFilename(), text: readFileSync(await file.path(), 'utf8') };
 }
 
-test('history, export and fonts ask for Pro; then notes export as one file', async ({ app, page }) => {
+test('history, export and fonts ask for Pro; then notes export as one file', async ({
+  app,
+  page,
+}) => {
   app.folder.write({ 'Café.md': '- [ ] Order beans ☕', 'Garden.md': 'Weed' });
   await app.open('/notes');
   await openListed(page, 'Café');
@@ -52,7 +55,9 @@ test('history, export and fonts ask for Pro; then notes export as one file', asy
   await openListed(page, 'Café');
   const one = await download(page, 'Export');
   expect(one.name).toBe('Café.md');
-  expect(one.text).toMatch(/^# Café\n\n---\ncreated: .+\nupdated: .+\n---\n\n- \[ \] Order beans ☕\n$/);
+  expect(one.text).toMatch(
+    /^# Café\n\n---\ncreated: .+\nupdated: .+\n---\n\n- \[ \] Order beans ☕\n$/,
+  );
 
   await app.open('/more');
   const all = await download(page, 'Export all');

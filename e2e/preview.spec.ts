@@ -28,7 +28,10 @@ test('the preview ticks boxes, shows HTML as text and loads nothing', async ({ a
 });
 
 test('the preview survives a 500 KB line and 200 levels of nesting', async ({ app, page }) => {
-  const levels = Array.from({ length: 200 }, (_, level) => `${'  '.repeat(level)}- [ ] Level ${level}`);
+  const levels = Array.from(
+    { length: 200 },
+    (_, level) => `${'  '.repeat(level)}- [ ] Level ${level}`,
+  );
   app.folder.write({
     'Long.md': `Start ${'*a* [b]( `c [[ '.repeat(33_000)}`,
     'Deep.md': `${'> '.repeat(200)}Quoted\n\n${levels.join('\n')}`,

@@ -1,5 +1,12 @@
 import fc from 'fast-check';
-import { continueList, indent, insertWebLink, outdent, setDueDate, toggleCheckbox } from '../../src/domain/editor/commands';
+import {
+  continueList,
+  indent,
+  insertWebLink,
+  outdent,
+  setDueDate,
+  toggleCheckbox,
+} from '../../src/domain/editor/commands';
 import { endOfFieldLine, fromFieldText, toFieldText } from '../../src/domain/editor/fieldText';
 import { keepSelection } from '../../src/domain/editor/keepSelection';
 import { partsOf } from '../../src/domain/editor/noteParts';
@@ -55,7 +62,11 @@ test.each([
   [tomorrow, '‸', '- [ ] ‸ @2027-01-07'],
   [setDueDate(null), '- [ ] Milk @2027-03-01‸', '- [ ] Milk‸'],
   [setDueDate(null), 'Milk‸', null],
-  [insertWebLink({ url: 'https://a.example/x_(y)', title: 'A [b]' }), '‸See‸', 'See [A \\[b\\]](https://a.example/x_\\(y\\))‸'],
+  [
+    insertWebLink({ url: 'https://a.example/x_(y)', title: 'A [b]' }),
+    '‸See‸',
+    'See [A \\[b\\]](https://a.example/x_\\(y\\))‸',
+  ],
 ])('toolbar case %#', (command, before, expected) => {
   expect(after(command, before)).toBe(expected);
 });

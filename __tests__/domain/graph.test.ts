@@ -18,7 +18,11 @@ test('a pair has one edge; links to itself or to nothing have none', () => {
 
 test.each([20, 700])('in a layout of %i notes, linked ones end up close', (count) => {
   const half = count / 2;
-  const graph = graphOf(Object.fromEntries(Array.from({ length: count }, (_, i) => [i, i < half ? [`${i + half}`] : []])));
+  const graph = graphOf(
+    Object.fromEntries(
+      Array.from({ length: count }, (_, i) => [i, i < half ? [`${i + half}`] : []]),
+    ),
+  );
   Array.from(layOut(graph));
   const linked = mean(graph.edges.map(({ source, target }) => distance(source, target)));
   const unlinked = mean(graph.nodes.slice(1).map((node, i) => distance(node, graph.nodes[i])));

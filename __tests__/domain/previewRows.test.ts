@@ -30,7 +30,10 @@ test('a note becomes flat rows that keep their nesting', () => {
 });
 
 test('every task of 200 levels has a row, on its own line', () => {
-  const text = Array.from({ length: 200 }, (_, level) => `${'  '.repeat(level)}- [ ] Level ${level}`).join('\n');
+  const text = Array.from(
+    { length: 200 },
+    (_, level) => `${'  '.repeat(level)}- [ ] Level ${level}`,
+  ).join('\n');
   const rows = previewRows(text);
   expect(rows.map((row) => row.task)).toEqual(scanTasks(text));
   expect(rows.at(-1)).toMatchObject({ depth: 199, source: 'Level 199' });

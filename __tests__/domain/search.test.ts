@@ -1,7 +1,9 @@
 import { searchNotes, toSearchable } from '../../src/domain/search/searchNotes';
 
 const notesOf = (bodies) =>
-  Object.entries(bodies).map(([title, body], updatedAt) => toSearchable({ id: title, title, body, updatedAt }));
+  Object.entries(bodies).map(([title, body], updatedAt) =>
+    toSearchable({ id: title, title, body, updatedAt }),
+  );
 const found = (bodies, query) => searchNotes(notesOf(bodies), query).hits.map((hit) => hit.id);
 
 test.each([

@@ -1,15 +1,11 @@
-import { useState } from 'react';
 import type { Note } from '../domain/notes/note';
 import { listNotes } from '../domain/notes/noteList';
 import { useNotesStore } from '../store/notesStore';
-import { useScreenActive } from './useScreenActive';
+import { useWhileActive } from './useWhileActive';
 
-/** The notes, newest first. A covered screen keeps its old list, so that saves do not pay for it. */
+const read = ({ notes }: { notes: ReadonlyMap<string, Note> }) => listNotes(notes);
+
+/** The notes to show, newest first. */
 export function useNoteList(): Note[] {
-  const active = useScreenActive();
-  const revision = useNotesStore((state) => (active ? state.revision : null));
-  const read = () => ({ revision, notes: listNotes(useNotesStore.getState().notes) });
-  const [list, setList] = useState(read);
-  if (revision !== null && revision !== list.revision) setList(read());
-  return list.notes;
+  return useWhileActive(useNotesStore, read);
 }

@@ -28,7 +28,9 @@ export const stackScreens: { name: keyof StackRoutes; title: string; component: 
   {
     name: 'History',
     title: 'Version history',
-    component: lazyScreen(async () => (await import('../screens/notes/HistoryScreen')).HistoryScreen),
+    component: lazyScreen(
+      async () => (await import('../screens/notes/HistoryScreen')).HistoryScreen,
+    ),
   },
   {
     name: 'Graph',

@@ -1,5 +1,13 @@
 import { Animated } from 'react-native';
-import { cameraFitting, panned, project, zoomed, type Camera, type Point, type Size } from '../../domain/graph/camera';
+import {
+  cameraFitting,
+  panned,
+  project,
+  zoomed,
+  type Camera,
+  type Point,
+  type Size,
+} from '../../domain/graph/camera';
 import { layOut } from '../../domain/graph/layOut';
 import type { GraphNode, NoteGraph } from '../../domain/graph/noteGraph';
 import { nodeNear, sceneOf, type Scene } from '../../domain/graph/scene';
@@ -17,7 +25,11 @@ const REST_MS = 120;
  * holds the layout back; the drawing is made again when the gesture rests.
  */
 export class GraphController {
-  readonly transform = { x: new Animated.Value(0), y: new Animated.Value(0), scale: new Animated.Value(1) };
+  readonly transform = {
+    x: new Animated.Value(0),
+    y: new Animated.Value(0),
+    scale: new Animated.Value(1),
+  };
   private graph: NoteGraph = { nodes: [], edges: [] };
   private view: Size = { width: 0, height: 0 };
   private camera: Camera = { x: 0, y: 0, scale: 1 };

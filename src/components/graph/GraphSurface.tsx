@@ -11,7 +11,9 @@ export function GraphSurface({ controller, onTap, children }: SurfaceProps) {
       .onChange(({ changeX, changeY }) => controller.pan({ x: changeX, y: changeY }));
     const pinch = Gesture.Pinch()
       .runOnJS(true)
-      .onChange(({ scaleChange, focalX, focalY }) => controller.zoom(scaleChange, { x: focalX, y: focalY }));
+      .onChange(({ scaleChange, focalX, focalY }) =>
+        controller.zoom(scaleChange, { x: focalX, y: focalY }),
+      );
     const tap = Gesture.Tap()
       .runOnJS(true)
       .onStart(({ x, y }) => onTap({ x, y }));

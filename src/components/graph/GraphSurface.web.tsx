@@ -5,7 +5,10 @@ import type { SurfaceProps } from './surfaceProps';
 const TAP_SLOP = 5;
 const ZOOM_PER_WHEEL_POINT = 0.002;
 
-function pointIn(element: Element, { clientX, clientY }: { clientX: number; clientY: number }): Point {
+function pointIn(
+  element: Element,
+  { clientX, clientY }: { clientX: number; clientY: number },
+): Point {
   const { left, top } = element.getBoundingClientRect();
   return { x: clientX - left, y: clientY - top };
 }

@@ -17,7 +17,9 @@ export function GraphView({ graph }: { graph: NoteGraph }) {
   const active = useScreenActive();
   const [view, setView] = useState<Size>();
   const [drawn, setDrawn] = useState<{ scene: Scene; settled: boolean }>();
-  const [controller] = useState(() => new GraphController((scene, settled) => setDrawn({ scene, settled })));
+  const [controller] = useState(
+    () => new GraphController((scene, settled) => setDrawn({ scene, settled })),
+  );
   const scene = drawn?.scene;
 
   useEffect(() => {
@@ -38,16 +40,48 @@ export function GraphView({ graph }: { graph: NoteGraph }) {
   const height = (view?.height ?? 0) + 2 * OVERSCAN;
   const { x, y, scale } = controller.transform;
   return (
-    <View testID="graph-view" aria-busy={!drawn?.settled} style={styles.fill} onLayout={({ nativeEvent }) => setView(nativeEvent.layout)}>
+    <View
+      testID="graph-view"
+      aria-busy={!drawn?.settled}
+      style={styles.fill}
+      onLayout={({ nativeEvent }) => setView(nativeEvent.layout)}
+    >
       <GraphSurface controller={controller} onTap={onTap}>
         {scene && (
-          <Animated.View style={[styles.drawing, ownLayer, { width, height, transform: [{ translateX: x }, { translateY: y }, { scale }] }]}>
-            <Svg aria-hidden width={width} height={height} viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}>
-              <Path testID="graph-edges" d={scene.edges} stroke={colours.outline} strokeOpacity={scene.dotSize < 6 ? 0.25 : 0.7} />
-              <Path d={scene.dots} stroke={colours.primary} strokeWidth={scene.dotSize} strokeLinecap="round" />
+          <Animated.View
+            style={[
+              styles.drawing,
+              ownLayer,
+              { width, height, transform: [{ translateX: x }, { translateY: y }, { scale }] },
+            ]}
+          >
+            <Svg
+              aria-hidden
+              width={width}
+              height={height}
+              viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
+            >
+              <Path
+                testID="graph-edges"
+                d={scene.edges}
+                stroke={colours.outline}
+                strokeOpacity={scene.dotSize < 6 ? 0.25 : 0.7}
+              />
+              <Path
+                d={scene.dots}
+                stroke={colours.primary}
+                strokeWidth={scene.dotSize}
+                strokeLinecap="round"
+              />
             </Svg>
             {scene.labels.map(({ node, x, y }) => (
-              <NodeLabel key={node.id} node={node} nodes={graph.nodes} x={width / 2 + x} y={height / 2 + y} />
+              <NodeLabel
+                key={node.id}
+                node={node}
+                nodes={graph.nodes}
+                x={width / 2 + x}
+                y={height / 2 + y}
+              />
             ))}
           </Animated.View>
         )}

@@ -20,16 +20,24 @@ interface Props {
 /** A node's name, and its button for keyboards and screen readers, which also hear its edges. */
 export function NodeLabel({ node, nodes, x, y }: Props) {
   const colours = useColours();
-  const names = node.neighbours.slice(0, NAMED_NEIGHBOURS).map((position) => nodes[position]?.title);
+  const names = node.neighbours
+    .slice(0, NAMED_NEIGHBOURS)
+    .map((position) => nodes[position]?.title);
   const more = node.neighbours.length - names.length;
-  const links = names.length > 0 ? `, linked with ${names.join(', ')}${more > 0 ? ` and ${more} more` : ''}` : '';
+  const links =
+    names.length > 0
+      ? `, linked with ${names.join(', ')}${more > 0 ? ` and ${more} more` : ''}`
+      : '';
   return (
     <Touchable
       aria-label={node.title + links}
       onPress={() => openNote(node.id)}
       style={[styles.label, { left: x - LABEL_SIZE.width / 2, top: y - RISE }]}
     >
-      <Text numberOfLines={1} style={[styles.title, { color: colours.onSurface, backgroundColor: colours.background }]}>
+      <Text
+        numberOfLines={1}
+        style={[styles.title, { color: colours.onSurface, backgroundColor: colours.background }]}
+      >
         {node.title}
       </Text>
     </Touchable>
@@ -45,5 +53,11 @@ const styles = StyleSheet.create({
     paddingTop: RISE + 10,
     borderRadius: radius.sm,
   },
-  title: { maxWidth: '100%', paddingHorizontal: 4, borderRadius: 4, fontSize: 13, fontWeight: '500' },
+  title: {
+    maxWidth: '100%',
+    paddingHorizontal: 4,
+    borderRadius: 4,
+    fontSize: 13,
+    fontWeight: '500',
+  },
 });

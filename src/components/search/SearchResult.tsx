@@ -12,7 +12,10 @@ function MarkedText({ marked, ...props }: TextProps & { marked: Marked }) {
     <Text {...props}>
       {marked.before}
       {marked.match !== '' && (
-        <Text testID="search-match" style={[styles.match, { backgroundColor: primaryContainer, color: onPrimaryContainer }]}>
+        <Text
+          testID="search-match"
+          style={[styles.match, { backgroundColor: primaryContainer, color: onPrimaryContainer }]}
+        >
           {marked.match}
         </Text>
       )}
@@ -34,11 +37,24 @@ export function SearchResult({ hit, current, onPress }: Props) {
   const muted = { color: colours.onSurfaceVariant };
   const borderColor = current ? colours.primary : colours.outlineVariant;
   const detail = hit.snippet ?? { before: note?.excerpt ?? '', match: '', after: '' };
-  const title = note?.folder ? { ...hit.title, after: `${hit.title.after} · ${note.folder}` } : hit.title;
+  const title = note?.folder
+    ? { ...hit.title, after: `${hit.title.after} · ${note.folder}` }
+    : hit.title;
   return (
-    <Touchable testID="search-result" aria-current={current} onPress={onPress} style={[styles.row, { borderColor, backgroundColor: colours.surface }]}>
-      <MarkedText marked={title} numberOfLines={1} style={[styles.title, { color: colours.onSurface }]} />
-      {detail.before + detail.match !== '' && <MarkedText marked={detail} numberOfLines={2} style={[styles.snippet, muted]} />}
+    <Touchable
+      testID="search-result"
+      aria-current={current}
+      onPress={onPress}
+      style={[styles.row, { borderColor, backgroundColor: colours.surface }]}
+    >
+      <MarkedText
+        marked={title}
+        numberOfLines={1}
+        style={[styles.title, { color: colours.onSurface }]}
+      />
+      {detail.before + detail.match !== '' && (
+        <MarkedText marked={detail} numberOfLines={2} style={[styles.snippet, muted]} />
+      )}
     </Touchable>
   );
 }

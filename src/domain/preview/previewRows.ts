@@ -42,4 +42,3 @@ export function previewRows(text: string): PreviewRow[] {
   }
   return rows;
 }
-

@@ -11,7 +11,8 @@ import { useProGate } from '../../hooks/useProGate';
 import { useNotesStore } from '../../store/notesStore';
 import { space } from '../../theme/metrics';
 
-const counted = (count: number, thing: string) => `${count.toLocaleString()} ${thing}${count === 1 ? '' : 's'}`;
+const counted = (count: number, thing: string) =>
+  `${count.toLocaleString()} ${thing}${count === 1 ? '' : 's'}`;
 
 function NotesGraph() {
   const notes = useNoteList();
@@ -21,7 +22,10 @@ function NotesGraph() {
   return (
     <Screen back wide title="Graph" actions={<Hint style={styles.summary}>{summary}</Hint>}>
       {notes.length === 0 ? (
-        <EmptyState icon="graph-outline" message="Write some notes and link them with [[Title]] to see how they connect." />
+        <EmptyState
+          icon="graph-outline"
+          message="Write some notes and link them with [[Title]] to see how they connect."
+        />
       ) : (
         <GraphView graph={graph} />
       )}

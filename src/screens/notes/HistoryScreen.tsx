@@ -55,15 +55,26 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
         </Section>
       )}
       {isPro && versions?.length === 0 && (
-        <EmptyState icon="history" message="No earlier versions yet. They are kept as you edit this note." />
+        <EmptyState
+          icon="history"
+          message="No earlier versions yet. They are kept as you edit this note."
+        />
       )}
       {!isPro && versions && (
-        <EmptyState icon="history" message="Snapshots are kept as you edit. Read and restore them with Pro.">
+        <EmptyState
+          icon="history"
+          message="Snapshots are kept as you edit. Read and restore them with Pro."
+        >
           <Button kind="filled" label="See Pro" onPress={() => requirePro('history', () => {})} />
         </EmptyState>
       )}
       {open && (
-        <VersionSheet version={open} title={fullMoment(open.savedAt, today)} onRestored={onRestored} onClose={() => setOpenId(undefined)} />
+        <VersionSheet
+          version={open}
+          title={fullMoment(open.savedAt, today)}
+          onRestored={onRestored}
+          onClose={() => setOpenId(undefined)}
+        />
       )}
     </Screen>
   );

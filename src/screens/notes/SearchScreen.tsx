@@ -48,7 +48,10 @@ export function SearchScreen({ route: { params } }: ScreenProps<'Search'>) {
     return key === 'Escape' || Boolean(step);
   });
 
-  const nothing = query.trim() === '' ? 'Write a note, and you can find it here.' : 'No note has all of these words. Try fewer.';
+  const nothing =
+    query.trim() === ''
+      ? 'Write a note, and you can find it here.'
+      : 'No note has all of these words. Try fewer.';
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <Screen back title="Search">
@@ -73,9 +76,13 @@ export function SearchScreen({ route: { params } }: ScreenProps<'Search'>) {
         <FlashList
           ref={list}
           data={hits}
-          renderItem={({ item, index }) => <SearchResult hit={item} current={index === current} onPress={() => open(item)} />}
+          renderItem={({ item, index }) => (
+            <SearchResult hit={item} current={index === current} onPress={() => open(item)} />
+          )}
           ListEmptyComponent={reading ? null : <EmptyState icon="magnify" message={nothing} />}
-          onEndReached={() => total > limit && setState((now) => ({ ...now, limit: now.limit + PAGE }))}
+          onEndReached={() =>
+            total > limit && setState((now) => ({ ...now, limit: now.limit + PAGE }))
+          }
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
           maintainVisibleContentPosition={{ disabled: true }}

@@ -27,7 +27,8 @@ export function openSearchIndex(ws: Workspace, onFailure: (error: unknown) => vo
       const { id } = (after ?? before)!;
       stale.set(id, stale.get(id));
       const isBack = after?.presence === 'present' && before?.presence !== 'present';
-      if (isBack && !bodies.has(id)) readBody(ws, id).then((body) => stale.set(id, body), onFailure);
+      if (isBack && !bodies.has(id))
+        readBody(ws, id).then((body) => stale.set(id, body), onFailure);
     }
     for (const [noteId, body] of bodies) stale.set(noteId, body);
   });
