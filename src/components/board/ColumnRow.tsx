@@ -19,6 +19,7 @@ const rowRef = zoneRef(zones.areas, 'lanes');
 export function ColumnRow({ paged }: { paged: boolean }) {
   const columns = useBoardStore((state) => state.columns);
   const filtering = useBoardStore((state) => isFiltering(state.filter));
+  const live = useBoardStore((state) => state.live);
   const window = useWindowDimensions();
   const [measured, setMeasured] = useState(0);
   const attach = useCallback((view: View | null) => {
@@ -42,6 +43,7 @@ export function ColumnRow({ paged }: { paged: boolean }) {
     <View
       ref={attach}
       testID="board-columns"
+      aria-busy={!live}
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setMeasured(layout.width)}
       style={styles.fill}
     >

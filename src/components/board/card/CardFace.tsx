@@ -1,7 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
 import type { BoardCard } from '../../../domain/board/boardCard';
 import { cardName } from '../../../domain/board/boardWords';
-import { useFollowLink } from '../../../hooks/useFollowLink';
 import { space } from '../../../theme/metrics';
 import { useColours } from '../../../theme/useColours';
 import { DueChip } from '../../tasks/DueChip';
@@ -17,7 +16,6 @@ interface Props {
 export function CardFace({ card, tabIndex }: Props) {
   const { task, parentText, subTasks, subTasksDone } = card;
   const muted = { color: useColours().onSurfaceVariant };
-  const followLink = useFollowLink();
   return (
     <>
       {parentText !== null && (
@@ -29,7 +27,7 @@ export function CardFace({ card, tabIndex }: Props) {
         text={task.text}
         done={task.done}
         numberOfLines={4}
-        onFollowLink={followLink}
+        followLinks
         style={styles.beside}
       />
       <View style={styles.facts}>
