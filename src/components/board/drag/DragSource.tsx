@@ -29,14 +29,14 @@ function follow(pan: PanGesture, stageId: string, down: SharedValue<typeof NOWHE
     })
     .onStart(() => {
       'worklet';
-      translation.set({ x: 0, y: 0 });
+      translation.value = { x: 0, y: 0 };
       scheduleOnRN(liftCard, stageId, { x: down.get().x, y: down.get().y });
     })
     .onUpdate(({ absoluteX, absoluteY }) => {
       'worklet';
       // From window coordinates, because the list itself slides when the columns scroll.
       const moved = { x: absoluteX - down.get().absoluteX, y: absoluteY - down.get().absoluteY };
-      translation.set(moved);
+      translation.value = moved;
       scheduleOnRN(dragBy, moved.x, moved.y);
     })
     .onEnd((_event, released) => {
