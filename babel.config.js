@@ -2,7 +2,11 @@ module.exports = (api) => {
   api.cache(true);
   return {
     presets: ['babel-preset-expo'],
-    // Rewrites Paper's imports so that unused components stay out of the bundle.
-    env: { production: { plugins: ['react-native-paper/babel'] } },
+    env: {
+      // Rewrites Paper's imports so that unused components stay out of the bundle.
+      production: { plugins: ['react-native-paper/babel'] },
+      // Jest cannot run import().
+      test: { plugins: ['dynamic-import-node'] },
+    },
   };
 };
