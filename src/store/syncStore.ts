@@ -9,7 +9,7 @@ import { saveEverything, workspace } from './session';
 interface SyncStoreState extends SyncReport {
   lastSyncedAt: number | null;
   /** Null until the folder is open. `asks` is absent where the user cannot choose another. */
-  folder: { label: string; isOnDevice: boolean; asks?: FolderChooser['asks'] } | null;
+  folder: { label: string; kind: string; asks?: FolderChooser['asks'] } | null;
 }
 
 const LAST_SYNCED_AT = 'last-synced-at';
@@ -53,7 +53,7 @@ async function connect(): Promise<void> {
   const folder = await source.current();
   const { label, kind } = folder;
   useSyncStore.setState({
-    folder: { label, isOnDevice: kind === 'device', asks: source.chooser?.asks },
+    folder: { label, kind, asks: source.chooser?.asks },
   });
   loop = startSyncLoop(workspace, folder, show);
 }

@@ -48,7 +48,10 @@ export class Cloud {
       folder.put(remote.path, part, remote.modifiedAt);
     } else if (!remote) folder.drop(key);
     else if (remote !== local) folder.put(remote.path, remote.bytes, remote.modifiedAt);
-    this.carriedTo(folder).set(key, { local: folder.files.get(key), remote: tears ? null : remote });
+    this.carriedTo(folder).set(key, {
+      local: folder.files.get(key),
+      remote: tears ? null : remote,
+    });
   }
 
   /** Often near the end, where the header is whole and the body is not. */

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { readBodies } from '../../../src/db/repositories/noteRepository';
 import { boardOf } from '../../support/testWorkspace';
 import { USER_ACTIONS } from './userActions';
 import { visibleBodies, World } from './world';
@@ -32,11 +33,26 @@ async function viewOf(device) {
   };
 }
 
-async function lostOn(device, { saved, replaced }) {
+/** The bodies that some device lists under "Missing notes", where Restore brings them back. */
+async function missingBodies({ devices }) {
+  const lists = devices.map(({ ws, db }) => {
+    const missing = [...ws.notes.values()].filter((note) => note.presence === 'missing');
+    return readBodies(
+      db,
+      missing.map((note) => note.id),
+    );
+  });
+  return (await Promise.all(lists)).flatMap((bodies) => [...bodies.values()]);
+}
+
+async function lostOn(device, world) {
   const versions = await device.db.getAllAsync('SELECT body FROM versions');
   const bodies = (await visibleBodies(device)).values();
-  const kept = new Set([...bodies, ...versions.map(({ body }) => JSON.parse(body))]);
-  return [...saved].filter((body) => body !== '' && !replaced.has(body) && !kept.has(body));
+  const kept = new Set(['', ...bodies, ...versions.map(({ body }) => JSON.parse(body))]);
+  const absent = [...world.saved].filter((body) => !world.replaced.has(body) && !kept.has(body));
+  const restorable = await missingBodies(world);
+  if (device === world.devices[0]) absent.forEach(() => world.count('bodies left to Restore'));
+  return absent.filter((body) => !restorable.includes(body));
 }
 
 /** Runs one seed, adds what happened in it to `tally`, and throws if a promise was broken. */

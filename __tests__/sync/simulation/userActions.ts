@@ -2,7 +2,12 @@ import { addStage } from '../../../src/workspace/board/stageActions';
 import { cardsInStage, moveCards } from '../../../src/workspace/board/moveCards';
 import { stagesOf } from '../../../src/workspace/cards';
 import { editBodies, liveBodyOf } from '../../../src/workspace/editNotes';
-import { deleteNote, renameNote, restoreNote, setNoteFont } from '../../../src/workspace/notes/changeNotes';
+import {
+  deleteNote,
+  renameNote,
+  restoreNote,
+  setNoteFont,
+} from '../../../src/workspace/notes/changeNotes';
 import { createNote, ensureDailyNote } from '../../../src/workspace/notes/createNotes';
 import { putRecord } from '../../../src/workspace/records';
 import { transact } from '../../../src/workspace/transact';
@@ -23,10 +28,12 @@ function edit({ ws, dice, word }, noteId) {
   });
 }
 
-const onNote = (act, presence = 'present') => async (turn) => {
-  const noteId = turn.dice.pick(notesThatAre(turn.ws, presence));
-  if (noteId) await act(turn, noteId);
-};
+const onNote =
+  (act, presence = 'present') =>
+  async (turn) => {
+    const noteId = turn.dice.pick(notesThatAre(turn.ws, presence));
+    if (noteId) await act(turn, noteId);
+  };
 
 async function move({ ws, dice }) {
   const task = dice.pick([...ws.tasks.values()]);

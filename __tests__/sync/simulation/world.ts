@@ -2,7 +2,8 @@ import { readBodies } from '../../../src/db/repositories/noteRepository';
 import { Refusal } from '../../../src/domain/refusal';
 import { FolderError } from '../../../src/sync/folder';
 import { roleOf } from '../../../src/sync/format/layout';
-import { readNoteFile } from '../../../src/sync/format/noteFile';
+import { isStub, readNoteFile } from '../../../src/sync/format/noteFile';
+import { isUntouched } from '../../../src/workspace/sync/seen';
 import { syncRound } from '../../../src/workspace/sync/syncRound';
 import { at, putText, syncDevice } from '../../support/syncDevices';
 import { Cloud } from './cloud';
@@ -13,8 +14,13 @@ const DAY = 24 * 3600_000;
 
 /** The body of each note that is in view, by id. */
 export function visibleBodies({ ws, db }) {
-  const present = [...ws.notes.values()].filter((note) => note.presence === 'present');
-  return readBodies(db, present.map((note) => note.id));
+  const present = [...ws.notes.values()].filter(
+    (note) => note.presence === 'present' && !isUntouched(note),
+  );
+  return readBodies(
+    db,
+    present.map((note) => note.id),
+  );
 }
 
 /** Three devices with clocks a day apart, each with its own copy of the folder. */
@@ -65,6 +71,7 @@ export class World {
     const file = this.dice.chance(0.7) ? this.dice.pick(files) : folder.get('Inbox.md');
     const old = Buffer.from(file?.bytes ?? []);
     const bytes = Buffer.concat([old, Buffer.from(`\n- [ ] w${++this.words}`)]);
+    if (file && isStub(old)) return;
     try {
       const { body } = readNoteFile(bytes);
       this.replaced.add(readNoteFile(old).body);
@@ -80,7 +87,8 @@ export class World {
   /** One round of sync. After a crash the device starts again from its database. */
   async round(device, kind = null) {
     const { dice, cloud } = this;
-    const cutOf = (bytes) => dice.pick([null, 0, bytes.length, cloud.cutOf(bytes), cloud.cutOf(bytes)]);
+    const cutOf = (bytes) =>
+      dice.pick([null, 0, bytes.length, cloud.cutOf(bytes), cloud.cutOf(bytes)]);
     const mishap = kind && { kind, writesBefore: dice.below(6), cutOf };
     device.folder.mishap = mishap;
     device.link.wantsListing = true;
@@ -99,7 +107,9 @@ export class World {
 
   /** Carries a share of the waiting files, in any order. Returns how many. */
   carry({ folder }, share, options) {
-    const keys = this.dice.shuffled(this.cloud.waiting(folder)).filter(() => this.dice.chance(share));
+    const keys = this.dice
+      .shuffled(this.cloud.waiting(folder))
+      .filter(() => this.dice.chance(share));
     for (const key of keys) this.cloud.carry(folder, key, options);
     return keys.length;
   }

@@ -15,7 +15,7 @@ const QUIET_MS = 1500;
 
 function Status({ waitMs }: { waitMs: number }) {
   const { status, message } = useSyncStore((store) => store.state);
-  const isOnDevice = useSyncStore((store) => store.folder?.isOnDevice);
+  const isOnDevice = useSyncStore((store) => store.folder?.kind === 'device');
   const colours = useColours();
   const isNarrow = useLayout() === 'phone';
   const [hasWaited, setHasWaited] = useState(false);

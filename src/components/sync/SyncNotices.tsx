@@ -5,6 +5,7 @@ import { useScreenActive } from '../../hooks/useScreenActive';
 import { openNote } from '../../navigation/navigationRef';
 import { useNote } from '../../store/notesStore';
 import { dismissComeback, useNoticesStore } from '../../store/noticesStore';
+import { useSyncStore } from '../../store/syncStore';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
@@ -50,6 +51,16 @@ function Notice({ onReview }: { onReview: (version: NoteVersion) => void }) {
   );
 }
 
+/** A desktop's folder is never merely offline: its program has stopped, or its drive is gone. */
+function OutOfReach() {
+  const message = useSyncStore(({ folder, state }) =>
+    folder?.kind === 'desktop' && state.status === 'offline' ? state.detail : undefined,
+  );
+  return message ? (
+    <Banner role="alert" tone="warning" message={message} style={styles.strip} />
+  ) : null;
+}
+
 /** Under the header: a large read's progress, and one conflict or returned note at a time. */
 export function SyncNotices() {
   const [reviewing, setReviewing] = useState<NoteVersion>();
@@ -57,6 +68,7 @@ export function SyncNotices() {
   return (
     <>
       <ReadProgress />
+      <OutOfReach />
       <Notice onReview={setReviewing} />
       {reviewing && (
         <Suspense>

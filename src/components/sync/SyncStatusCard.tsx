@@ -17,7 +17,7 @@ export function SyncStatusCard() {
   const [isChoosing, setChoosing] = useState(false);
   const colours = useColours();
   const { status, message, detail } = state;
-  const isStuck = (status === 'offline' || status === 'error') && !folder?.isOnDevice;
+  const isStuck = (status === 'offline' || status === 'error') && folder?.kind !== 'device';
   const tints = {
     synced: colours.primary,
     error: colours.error,

@@ -64,7 +64,8 @@ export function mergeFile(
   let merged: Merged;
   if (isIntact(known)) {
     const home = homeOf(link.files, id);
-    merged = mergeIntact(held, theirs, { device, isCopy: !!home && home.path !== known.path });
+    const homeSeen = home?.path === known.path ? undefined : home?.note.seen;
+    merged = mergeIntact(held, theirs, { device, homeSeen });
   } else if (isRepeat(link, known, read)) {
     merged = held;
   } else {

@@ -1,10 +1,11 @@
+import type { Seen } from '../../domain/notes/note';
 import { displacing, isDeleted, isNewer, withFields, type Copy, type Merged } from './merge';
 import { includes, isOutside, OUTSIDE, union, vouchFor } from './seen';
 
 interface Context {
   device: string;
-  /** Another file, among the notes, stands for this note. */
-  isCopy: boolean;
+  /** When another file stands for this note, the edits that its header counts. */
+  homeSeen: Seen | undefined;
 }
 
 /** Two edits made without seeing each other. Every device settles them alike, with no new edit. */
@@ -23,12 +24,13 @@ function settleConflict(ours: Copy, theirs: Copy, device: string): Merged {
 }
 
 /** Our text is as another program left it, and the app's own file has turned up. */
-function mergeOverOutside(ours: Copy, theirs: Copy, { device, isCopy }: Context): Merged {
+function mergeOverOutside(ours: Copy, theirs: Copy, { device, homeSeen }: Context): Merged {
   const ahead = includes(theirs.note.seen, ours.note.seen);
   const behind = includes(ours.note.seen, theirs.note.seen);
-  if (isDeleted(theirs) && (isCopy || !ahead || behind)) return ours;
-  if (isCopy) {
-    return behind ? displacing(ours, theirs, 'snapshot') : settleConflict(ours, theirs, device);
+  if (isDeleted(theirs) && (homeSeen || !ahead || behind)) return ours;
+  if (homeSeen) {
+    const isOld = behind || includes(homeSeen, theirs.note.seen);
+    return isOld ? displacing(ours, theirs, 'snapshot') : settleConflict(ours, theirs, device);
   }
   const seen = union(ours.note.seen, theirs.note.seen);
   const result = withFields(theirs, ahead ? {} : { seen, editedBy: OUTSIDE });

@@ -7,7 +7,7 @@ import { bodyOf } from '../transaction';
 import { readAgain, type Link } from './link';
 import { carryOver, findMoves } from './movedNotes';
 import { isTrash } from './ownership';
-import { reviewClaims } from './receiveNotes';
+import { reviewClaims } from './reviewClaims';
 import { isUntouched } from './seen';
 
 const LISTINGS_UNTIL_GONE = 2;

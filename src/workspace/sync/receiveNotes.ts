@@ -5,22 +5,14 @@ import { transact } from '../transact';
 import { bodyOf, type Transaction } from '../transaction';
 import { addVersion } from '../versions';
 import { alignWithFiles } from './alignWithFiles';
-import { readAgain, type Link } from './link';
+import type { Link } from './link';
 import { withFields, type Copy } from './merge';
 import { mergeFile } from './mergeFile';
-import { byStanding, isReadable, ownerOf } from './ownership';
+import { carryOver } from './movedNotes';
+import { byStanding, ownerOf } from './ownership';
 import { knownNoteAt, registerNoteFile, type ReadNote } from './registerNoteFile';
+import { reviewClaims } from './reviewClaims';
 import { isOutside } from './seen';
-
-/** Files that lost or gained an id because of these claims are read again, as their new note. */
-export function reviewClaims(link: Link, ids: Iterable<string>): void {
-  const { files } = link;
-  for (const id of new Set(ids)) {
-    for (const file of [...files.claiming(id), ...files.ofNote(id)]) {
-      if (isReadable(files, file) && ownerOf(files, file) !== file.note.id) readAgain(link, file);
-    }
-  }
-}
 
 function mergeAll(link: Link, tx: Transaction, reads: readonly ReadNote[]): void {
   const copies = new Map<string, Copy>();
@@ -49,12 +41,17 @@ function mergeAll(link: Link, tx: Transaction, reads: readonly ReadNote[]): void
   }
 
   // A note whose file now holds another note is written again, or was only the start of that file.
-  for (const { before, file } of reads) {
+  const heirs = new Map<string, string>();
+  for (const { before, file, entry } of reads) {
     const left = before && link.files.ofNote(before.id).length === 0 && copyOf(before.id);
     if (!left) continue;
     const wasItsStart = isOutside(left.note) && file.body.startsWith(left.body);
     copies.set(left.note.id, wasItsStart ? withFields(left, { presence: 'deleted' }) : left);
-    link.wantsListing ||= isOutside(left.note) && !wasItsStart;
+    const heirId = knownNoteAt(link, entry.path).note.id;
+    if (wasItsStart && file.body === left.body) heirs.set(left.note.id, heirId);
+    if (wasItsStart || !isOutside(left.note)) continue;
+    addVersion(tx, heirId, left.body);
+    link.wantsListing = true;
   }
 
   const saves = [...copies.values()].map((copy) => ({ ...copy, note: alignWithFiles(link, copy) }));
@@ -68,6 +65,7 @@ function mergeAll(link: Link, tx: Transaction, reads: readonly ReadNote[]): void
     saves.filter(({ note }) => isOutside(note)),
     'outside',
   );
+  for (const [fromId, toId] of heirs) carryOver(tx, fromId, toId);
   tx.writes.push(link.files.takeWrite(), (db) => addComebacks(db, comebacks));
 }
 

@@ -5,7 +5,7 @@ import { idFromPath, isNamedFor, notePath, titleFromPath } from '../../sync/form
 import { roleOf } from '../../sync/format/layout';
 import { isStub, readNoteFile, type NoteFile } from '../../sync/format/noteFile';
 import type { Arrival } from '../../sync/pull';
-import type { KnownFile, KnownNoteFile, NoteFacts } from './knownFiles';
+import type { KnownNoteFile, NoteFacts } from './knownFiles';
 import type { Link } from './link';
 
 export interface ReadNote {
@@ -24,16 +24,24 @@ export function bytesOf(link: Link, { entry, content }: Arrival): Uint8Array | n
   return null;
 }
 
-/** An empty file is a new note, unless it is where a write of the app's was under way. */
-function isUnfinished(link: Link, path: string, bytes: Uint8Array, known?: KnownFile): boolean {
+/** What a new note's file would have held, if its first write may have stopped at this path. */
+function firstWriteAt({ ws, pending }: Link, path: string): NoteFacts | undefined {
+  for (const id of pending) {
+    const note = ws.notes.get(id);
+    if (!note || ![0, 1].some((n) => notePath(note.folder, note.title, id, n) === path)) continue;
+    const names = { claim: id, id, title: note.title, named: true };
+    return { kind: 'edited', ...names, seen: {}, hash: '', frame: {}, addedAt: ws.now() };
+  }
+}
+
+/** Enters a file that stops inside our header. An empty file is a note, unless it was to be ours. */
+function registerStub(link: Link, { path, tag }: FolderEntry, bytes: Uint8Array): boolean {
   if (!isStub(bytes)) return false;
-  if (bytes.length > '---\n'.length || (known?.note && known.note.kind !== 'plain')) return true;
-  return [...link.pending].some((id) => {
-    const note = link.ws.notes.get(id);
-    return (
-      note && !known?.note && [0, 1].some((n) => notePath(note.folder, note.title, id, n) === path)
-    );
-  });
+  const note = link.files.byPath.get(path)?.note ?? firstWriteAt(link, path);
+  const wasToBeOurs = note && (note.kind !== 'plain' || link.pending.has(note.id));
+  if (bytes.length <= '---\n'.length && !wasToBeOurs) return false;
+  link.files.put({ path, tag, note, cause: 'It is empty, or has not fully arrived.', stub: true });
+  return true;
 }
 
 function factsOf(path: string, file: NoteFile, before: NoteFacts | undefined, now: number) {
@@ -63,13 +71,8 @@ export function registerNoteFile(link: Link, arrival: Arrival): ReadNote | null 
   if (!bytes) return null;
   const { entry } = arrival;
   const { path, tag } = entry;
-  const known = link.files.byPath.get(path);
-  const before = known?.note;
-  if (isUnfinished(link, path, bytes, known)) {
-    const cause = 'It is empty, or has not fully arrived.';
-    link.files.put({ path, tag, note: before, cause, stub: true });
-    return null;
-  }
+  const before = link.files.byPath.get(path)?.note;
+  if (registerStub(link, entry, bytes)) return null;
   try {
     const file = readNoteFile(bytes);
     scanWithinLimits(file.body);

@@ -1,15 +1,20 @@
+import type { Note } from '../../domain/notes/note';
 import { FolderError } from '../../sync/folder';
 import { folderOf, notePath, pathKey } from '../../sync/format/fileNames';
 import type { KnownNoteFile } from './knownFiles';
 import { readAgain, succeeded, type Link } from './link';
 import { homeOf, isIntact, isReadable, isTrash } from './ownership';
 import { knownNoteAt } from './registerNoteFile';
-import { includes, isOutside } from './seen';
+import { reviewClaims } from './reviewClaims';
+import { includes } from './seen';
 
 /** Never true both ways, so two devices cannot each remove the file that the other kept. */
-function supersedes(home: KnownNoteFile, { note }: KnownNoteFile): boolean {
-  if (note.twin || !includes(home.note.seen, note.seen)) return false;
-  return !includes(note.seen, home.note.seen) || (home.note.named && !note.named);
+function supersedes(home: KnownNoteFile, { note: other }: KnownNoteFile, note: Note): boolean {
+  if (other.twin) return false;
+  const isOlder = includes(home.note.seen, other.seen);
+  // A copy that lost a conflict to another program's edit would be weighed again by each new device.
+  if (!isIntact(home)) return other.kind === 'whole' && !isOlder && includes(note.seen, other.seen);
+  return isOlder && (!includes(other.seen, home.note.seen) || (home.note.named && !other.named));
 }
 
 /** A title that changed only in case cannot go by way of a new file, which would be the same one. */
@@ -36,21 +41,23 @@ async function matchCase(link: Link, file: KnownNoteFile): Promise<void> {
 export async function tidyFiles(link: Link, id: string, written?: string): Promise<boolean> {
   const { files } = link;
   const note = link.ws.notes.get(id);
-  if (!note || isOutside(note)) return true;
+  if (!note) return true;
   const home = written
     ? knownNoteAt(link, written)
     : homeOf(files, id, note.presence === 'deleted');
-  if (!home || !isIntact(home) || home.tag === '') return true;
+  if (!home || home.tag === '') return true;
 
   const outgrown = files.ofNote(id).filter((file) => {
-    if (file.path === home.path || !isReadable(files, file) || file.tag === '') return false;
+    if (file.path === home.path || file.tag === '') return false;
+    if (!isReadable(files, file)) return written !== undefined && file.stub === true;
     // Another program's file goes only when the user has renamed or deleted the note here.
-    return isIntact(file) ? supersedes(home, file) : written !== undefined;
+    return isIntact(file) ? supersedes(home, file, note) : written !== undefined;
   });
   const removals = outgrown.map(({ path, tag }) => ({ path, bytes: null, over: tag }));
   const outcomes = await link.remote.push(removals);
   const removed = removals.filter(({ path }, index) => succeeded(link, path, outcomes[index]));
   for (const { path } of removed) files.drop(path);
+  reviewClaims(link, [id]);
   if (written && !isTrash(home)) await matchCase(link, home);
   return removed.length === removals.length;
 }
