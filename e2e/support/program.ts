@@ -18,6 +18,7 @@ export const isolatedEnv = (home: string) => ({
 /** The built desktop program, on a free port and with app data of its own. */
 export class Program {
   readonly home = makeTempDir();
+  script = BUILT_PROGRAM;
   flags = ['--sandbox-store'];
   env: Record<string, string> = {};
   private ready?: URL;
@@ -40,7 +41,7 @@ export class Program {
   async start() {
     const port = this.ready?.port ?? '0';
     const args = ['--folder', this.folder.path, '--port', port, '--no-open', ...this.flags];
-    const child = spawn(process.execPath, [BUILT_PROGRAM, ...args], {
+    const child = spawn(process.execPath, [this.script, ...args], {
       env: { ...isolatedEnv(this.home), ...this.env },
       stdio: ['ignore', 'pipe', 'inherit'],
     });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { messageOf } from '../../domain/refusal';
 import { host } from '../../platform/host';
@@ -8,7 +8,7 @@ import { radius, space } from '../../theme/metrics';
 import { useColours } from '../../theme/useColours';
 import { Button } from '../Button';
 import { CardSurface } from '../CardSurface';
-import { SectionLabel } from '../SectionLabel';
+import { Section } from '../Section';
 
 /** The config that lets Claude Desktop read the notes. Phones show nothing. */
 export function ClaudeDesktopSetting() {
@@ -25,8 +25,7 @@ export function ClaudeDesktopSetting() {
     );
 
   return (
-    <View style={styles.section}>
-      <SectionLabel>Claude Desktop</SectionLabel>
+    <Section title="Claude Desktop">
       <CardSurface padded>
         <Text variant="bodyMedium">
           Claude Desktop can read your notes and tasks, even while this app is closed. It cannot
@@ -44,12 +43,11 @@ export function ClaudeDesktopSetting() {
           style={styles.copy}
         />
       </CardSurface>
-    </View>
+    </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: space.sm },
   config: { fontFamily: 'monospace', fontSize: 12, padding: space.md, borderRadius: radius.sm },
   copy: { alignSelf: 'flex-start' },
 });

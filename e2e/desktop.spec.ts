@@ -1,0 +1,100 @@
+import type { Page } from '@playwright/test';
+import { renameSync } from 'node:fs';
+import { join } from 'node:path';
+import { expectAccessible } from './support/axe';
+import { expect, test } from './support/fixtures';
+import { NotesFolder } from './support/notesFolder';
+
+async function openNote(page: Page, title: string) {
+  await page.getByText(title, { exact: true }).click();
+  await expect(page.getByTestId('note-title')).toHaveValue(title);
+  return page.getByTestId('note-body');
+}
+
+test('a second window takes over with the unsaved typing, and the first can take it back', async ({
+  app,
+}) => {
+  app.folder.write({ 'Home.md': 'One' });
+  await app.open('/notes');
+  const body = await openNote(app.page, 'Home');
+  const address = app.page.url();
+  const second = await app.page.context().newPage();
+  await body.fill('One two');
+  await second.goto(address);
+
+  await expect(second.getByTestId('note-body')).toHaveValue('One two');
+  await expect(app.page.getByRole('heading', { name: 'Open in another window' })).toBeVisible();
+  await expectAccessible(app.page);
+
+  await second.getByTestId('note-body').fill('One two three');
+  await app.page.getByRole('link', { name: 'Use here' }).click();
+  await expect(body).toHaveValue('One two three');
+  await expect(second.getByRole('link', { name: 'Use here' })).toBeVisible();
+  await expect.poll(() => app.folder.read('Home.md')).toMatch(/\nOne two three$/);
+});
+
+test('when the program stops, the page says so, keeps saving, and catches up later', async ({
+  app,
+}) => {
+  const { page, folder } = app;
+  folder.write({ 'Home.md': 'One' });
+  await app.open('/notes');
+  await expect(page.getByText('Home', { exact: true })).toBeVisible();
+  await page.waitForFunction(() => {
+    const links = [...document.querySelectorAll<HTMLLinkElement>('link[rel=prefetch]')];
+    return links.every((link) => performance.getEntriesByName(link.href).length > 0);
+  });
+  await app.program.stop('SIGKILL');
+  await expect(page.getByText(/desktop program has stopped/).first()).toBeVisible();
+
+  // The editor has not been opened before, so its code comes from the browser's cache.
+  await (await openNote(page, 'Home')).fill('- [ ] Typed while stopped');
+  await page.getByRole('tab', { name: 'To-dos' }).click();
+  await expect(page.getByTestId('task-row')).toContainText('Typed while stopped');
+  expect(folder.read('Home.md')).toBe('One');
+
+  folder.write({ 'Other.md': '- [ ] Written while stopped' });
+  await app.program.start();
+  await expect.poll(() => folder.read('Home.md')).toContain('- [ ] Typed while stopped');
+  await expect(page.getByTestId('task-row')).toHaveCount(2);
+  await expect(page.getByText(/desktop program has stopped/)).toHaveCount(0);
+});
+
+test('what other programs add, change, move and remove shows in the open app', async ({ app }) => {
+  const { page, folder } = app;
+  const cards = page.getByTestId('board-card');
+  folder.write({ 'Home.md': '- [ ] Call plumber' });
+  await app.open('/todos/board');
+  await expect(cards).toHaveText([/Call plumber/]);
+
+  folder.write({ 'Work/Deep/Plan.md': '- [x] Send plan' });
+  await expect(cards).toHaveText([/Call plumber/, /Send plan/]);
+
+  // Many editors save by renaming a new file over the old.
+  folder.write({ 'Home.md.new': '- [ ] Call the plumber' });
+  renameSync(join(folder.path, 'Home.md.new'), join(folder.path, 'Home.md'));
+  await expect(cards).toHaveText([/Call the plumber/, /Send plan/]);
+
+  folder.remove('Work');
+  await expect(cards).toHaveText([/Call the plumber/]);
+  expect(folder.read('Home.md')).toBe('- [ ] Call the plumber');
+});
+
+test('folders that take turns on one port never mix, however many there are', async ({ app }) => {
+  // SQLite's storage in the browser starts with room for five databases.
+  const names = ['Ash', 'Birch', 'Cedar', 'Elm', 'Fir', 'Hazel', 'Oak'];
+  const folderFor = (name: string) => new NotesFolder(join(app.program.home, name));
+  for (const name of names) folderFor(name).write({ [`${name}.md`]: `- [ ] Plant ${name}` });
+
+  for (const name of [...names, 'Ash']) {
+    // The last folder's page stays open while the next is served.
+    await app.program.stop();
+    app.program.folder = folderFor(name);
+    await app.open('/todos');
+    await expect(app.page.getByTestId('task-row')).toHaveText([new RegExp(`Plant ${name}`)]);
+  }
+  for (const name of names) {
+    const notes = folderFor(name).list();
+    expect(notes.filter((path) => path.endsWith('.md'))).toEqual([`${name}.md`]);
+  }
+});
