@@ -2,7 +2,7 @@ import { Hono } from 'hono';
 import { secureHeaders } from 'hono/secure-headers';
 import * as z from 'zod/mini';
 import { ASSISTANT_IDS } from '../../src/domain/handOff/assistants';
-import { messageOf } from '../../src/domain/refusal';
+import { Refusal, messageOf } from '../../src/domain/refusal';
 import type { Failure } from '../../src/platform/host/protocol';
 import { type Folder, FolderError } from '../../src/sync/folder';
 import { type ServedFolder, switchFolder } from '../servedFolder';
@@ -91,6 +91,6 @@ export function createApp(options: AppOptions) {
     .onError((error, c) => {
       const fault = error instanceof FolderError ? error.fault : 'failed';
       const failure: Failure = { fault, message: messageOf(error) };
-      return c.json(failure, fault === 'failed' ? 400 : 409);
+      return c.json(failure, error instanceof FolderError || error instanceof Refusal ? 409 : 400);
     });
 }

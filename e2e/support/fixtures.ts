@@ -38,7 +38,7 @@ interface Fixtures {
   consoleErrors: string[];
 }
 
-// Chromium logs these by itself when the program is away, or declines to overwrite a changed file.
+// Chromium logs these by itself when the program is away, or declines a request and says why.
 const EXPECTED = /net::ERR_(CONNECTION|INTERNET|INCOMPLETE|EMPTY|SOCKET)|status of 409/;
 
 function collectErrors(context: BrowserContext, errors: string[]) {
