@@ -3,6 +3,7 @@ import type { Failure, PageConfig } from './protocol';
 
 const STOPPED =
   'The desktop program has stopped. This page keeps saving, and will sync when you start it again.';
+const OUT_OF_REACH = 'The desktop program cannot be reached. This page keeps saving.';
 const NOT_LET_IN =
   'The desktop program no longer knows this page, which keeps saving. Start it again to reconnect.';
 
@@ -17,7 +18,7 @@ export async function callProgram(url: string, body?: BodyInit): Promise<Uint8Ar
     response = await fetch(url, { method: 'POST', body });
     bytes = new Uint8Array(await response.arrayBuffer());
   } catch {
-    throw new FolderError('offline', navigator.onLine ? STOPPED : 'Offline — will sync');
+    throw new FolderError('offline', navigator.onLine ? STOPPED : OUT_OF_REACH);
   }
   if (response.ok) return bytes;
   if (!response.headers.get('Content-Type')?.includes('json')) {
