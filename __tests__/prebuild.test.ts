@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { AndroidConfig } from 'expo/config-plugins';
 import { devDependencies } from '../package.json';
+import { ASSISTANTS } from '../src/domain/handOff/assistants';
 import { LINK_SCHEME } from '../src/domain/shortcuts/shortcut';
 
 const root = join(__dirname, '..');
@@ -30,6 +31,7 @@ const INFO = 'ios/NotesHabitTracker/Info.plist';
 const ENTITLEMENTS = 'ios/NotesHabitTracker/NotesHabitTracker.entitlements';
 const MAIN = 'android/app/src/main';
 const JAVA = `${MAIN}/java/org/example/notes`;
+const ASSISTANT_SCHEMES = Object.values(ASSISTANTS).map(({ scheme }) => scheme);
 let manifest;
 
 beforeAll(async () => {
@@ -76,9 +78,8 @@ afterAll(() => fs.rmSync(copy, { recursive: true, force: true }));
     expect(read(INFO)).toMatch(
       new RegExp(`CFBundleURLSchemes</key>\\s*<array>\\s*<string>${LINK_SCHEME}<`),
     );
-    expect(read(INFO)).toMatch(
-      /QueriesSchemes<\/key>\s*<array>\s*<string>claude<.*\s*<string>chatgpt<.*\s*<string>googlegemini</,
-    );
+    const [, queried] = /QueriesSchemes<\/key>\s*<array>([^]*?)<\/array>/.exec(read(INFO));
+    expect(queried.match(/(?<=<string>)\w+/g)).toEqual(ASSISTANT_SCHEMES);
   });
 
   it('has the widget', () => {
@@ -117,6 +118,8 @@ describe('the Android project', () => {
   it('answers its links once each, and may look for the assistants', () => {
     expect(AndroidConfig.Scheme.getSchemesFromManifest({ manifest })).toEqual([LINK_SCHEME]);
     expect(read(`${JAVA}/MainActivity.kt`)).toMatch(/intent\.data = null[^]*super\.onCreate/);
+    const queried = manifest.queries[0].intent.map(({ data }) => data?.[0].$['android:scheme']);
+    expect(queried).toEqual(expect.arrayContaining(ASSISTANT_SCHEMES));
     expect(names(manifest.queries[0].package)).toEqual([
       'com.anthropic.claude',
       'com.openai.chatgpt',

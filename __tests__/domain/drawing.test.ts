@@ -11,6 +11,8 @@ const svg = writeDrawing([line, dot]);
 it('reads back what it wrote, cropped to the strokes, whatever the line ends', () => {
   const drawing = {
     viewBox: '-36 84 452 232',
+    width: 452,
+    height: 232,
     paths: ['M100 100Q200 150 300 125L400.1 100', 'M-20 300L-19.9 300'],
   };
   expect(readDrawing(svg)).toEqual(drawing);

@@ -7,6 +7,8 @@ export type Stroke = readonly Point[];
 
 export interface Drawing {
   viewBox: string;
+  width: number;
+  height: number;
   /** SVG path data, one a stroke. */
   paths: string[];
 }
@@ -51,7 +53,7 @@ export function writeDrawing(strokes: readonly Stroke[]): string {
 
 const NUMBER = String.raw`-?\d{1,6}(?:\.\d{1,6})?`;
 const PAIR = `${NUMBER} ${NUMBER}`;
-const VIEW_BOX = new RegExp(String.raw`\sviewBox="(${PAIR} [1-9]\d{0,5} [1-9]\d{0,5})"`);
+const VIEW_BOX = new RegExp(String.raw`\sviewBox="(${PAIR} ([1-9]\d{0,5}) ([1-9]\d{0,5}))"`);
 const SEGMENT = new RegExp(`^(?:[ML]${PAIR}|Q${PAIR} ${PAIR})$`);
 
 /**
@@ -59,10 +61,12 @@ const SEGMENT = new RegExp(`^(?:[ML]${PAIR}|Q${PAIR} ${PAIR})$`);
  * numbers come out, so whatever else the file holds can neither run nor load anything.
  */
 export function readDrawing(svg: string): Drawing | null {
-  const viewBox = VIEW_BOX.exec(svg)?.[1];
+  const [, viewBox, width, height] = VIEW_BOX.exec(svg) ?? [];
   const paths = Array.from(svg.matchAll(/\sd="([^"]*)"/g), ([, path]) => path!);
   const isStroke = (path: string) =>
     path.startsWith('M') && path.split(/(?=[MLQ])/).every((segment) => SEGMENT.test(segment));
   const isWhole = svg.includes('</svg>') && paths.length > 0 && paths.every(isStroke);
-  return viewBox && isWhole ? { viewBox, paths } : null;
+  return viewBox && isWhole
+    ? { viewBox, width: Number(width), height: Number(height), paths }
+    : null;
 }
