@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { isDay } from '../../src/domain/dates/day';
 import { errorCallback } from '../../src/domain/shortcuts/callbacks';
 import { parseLink } from '../../src/domain/shortcuts/parseLink';
+import { anyLink, awkwardText, runs } from '../support/linkArbitraries';
 
 const parse = (rest) => parseLink(`noteshabits://${rest}`, '2027-12-31');
 const addTask = (fields) => ({ action: 'add-task', due: null, note: null, ...fields });
@@ -61,78 +62,9 @@ it('keeps the way back when the action is refused', () => {
 });
 
 describe('any link', () => {
-  // FUZZ_SECONDS=180 runs each property for that long, from a new seed.
-  const seconds = Number(process.env.FUZZ_SECONDS ?? 0);
-  const runs = seconds
-    ? { numRuns: Infinity, interruptAfterTimeLimit: seconds * 1000 }
-    : { numRuns: 2000, seed: 1 };
-  jest.setTimeout(seconds * 1000 + 60_000);
-
-  const anyText = fc.string({ unit: 'binary' });
-  const scrap = fc.oneof(
-    {
-      weight: 8,
-      arbitrary: fc.constantFrom(
-        ...'a&=?/#%+: \n\t|😀\ufeff\u2028\u0085',
-        '\ud83d',
-        '%0A',
-        '%00',
-        '%C3',
-        '%A9',
-        '%25',
-        '%26',
-        '%23',
-        '%ED%A0%80',
-      ),
-    },
-    {
-      weight: 3,
-      arbitrary: fc.constantFrom(
-        'shortcuts://',
-        'https://',
-        'tasker://',
-        'today',
-        '2027-02-28',
-        '0000-01-01',
-        '[[',
-        'a'.repeat(39),
-        'a'.repeat(200),
-      ),
-    },
-    { weight: 1, arbitrary: anyText },
-  );
-  const junk = fc.array(scrap, { maxLength: 4 }).map((parts) => parts.join(''));
-  const action = fc.constantFrom(
-    'today',
-    'search',
-    'new-note',
-    'add-task',
-    'x-callback-url/add-task',
-    'check-habit',
-    'open-task',
-  );
-  const name = fc.constantFrom(
-    'text',
-    'due',
-    'note',
-    'title',
-    'name',
-    'query',
-    'id',
-    'x-success',
-    'x-error',
-    '__proto__',
-  );
-  const link = fc
-    .tuple(
-      fc.oneof({ weight: 9, arbitrary: action }, junk),
-      fc.array(fc.tuple(name, junk), { maxLength: 3 }),
-    )
-    .map(([path, pairs]) => `${path}?${pairs.map((pair) => pair.join('=')).join('&')}`);
-
   it('gives a sound action or a short reason, and no way out to the web', () => {
     fc.assert(
-      fc.property(link, (rest) => {
+      fc.property(anyLink, (rest) => {
         const { shortcut, problem, callbacks } = parse(rest);
         for (const url of Object.values(callbacks).filter(Boolean)) {
           expect(url).toMatch(/^(shortcuts|tasker):\/\/\S*$/);
@@ -144,18 +76,18 @@ describe('any link', () => {
         }
         const texts = Object.values(shortcut).join();
         expect(texts.isWellFormed() && !texts.includes('\0')).toBe(true);
-        if (texts.includes('\ufffd')) expect(rest).toContain('\ufffd');
+        if (texts.includes('\ufffd')) expect(rest).toMatch(/\ufffd|%EF%BF%BD/);
         if (shortcut.due) expect(isDay(shortcut.due)).toBe(true);
         if (shortcut.action === 'add-task') expect(shortcut.text).toMatch(/\S/);
       }),
-      runs,
+      runs(2000),
     );
   });
 
   it('carries encoded text unchanged, or says why not', () => {
     fc.assert(
       fc.property(
-        fc.oneof(anyText, junk).filter((text) => text.isWellFormed() && text.trim() !== ''),
+        awkwardText.filter((text) => text.isWellFormed() && text.trim() !== ''),
         (text) => {
           const { shortcut, problem } = parse(`new-note?text=${encodeURIComponent(text)}`);
           if (shortcut) expect(shortcut.text).toBe(text);
@@ -166,7 +98,7 @@ describe('any link', () => {
             ]);
         },
       ),
-      runs,
+      runs(2000),
     );
   });
 });

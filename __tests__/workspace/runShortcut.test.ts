@@ -1,8 +1,10 @@
+import fc from 'fast-check';
 import { parseLink } from '../../src/domain/shortcuts/parseLink';
 import { saveHabit, setHabitArchived } from '../../src/workspace/habits';
 import { createNote } from '../../src/workspace/notes/createNotes';
 import { readBody } from '../../src/workspace/notes/readNotes';
 import { runShortcut } from '../../src/workspace/runShortcut';
+import { anyLink, runs } from '../support/linkArbitraries';
 import { idOf, testWorkspace } from '../support/testWorkspace';
 
 let ws;
@@ -66,4 +68,24 @@ it('opens a widget’s task at its line, or says that it has gone', async () => 
   expect(await call(`open-task?id=${idOf(ws, 'Tiles')}`)).toEqual({ show: 'note', id, line: 1 });
   await expect(call('open-task?id=gone')).rejects.toThrow('no longer here');
   await expect(call('open-habit?id=gone')).rejects.toThrow('no longer here');
+});
+
+it('any link adds what it says or changes nothing, and keeps what was there', async () => {
+  const tryLinks = async (links) => {
+    let db;
+    ({ ws, db } = await testWorkspace());
+    await createNote(ws, { title: 'a', body: '- [ ] Kept' });
+    for (const rest of links) {
+      const { shortcut } = parseLink(`noteshabits://${rest}`, '2027-01-06');
+      if (!shortcut) continue;
+      const [before, tasks] = [await notes(), ws.tasks.size];
+      const result = await runShortcut(ws, shortcut).catch((error) => error);
+      const after = await notes();
+      if (result instanceof Error) expect([result.name, after]).toEqual(['Refusal', before]);
+      else if (shortcut.action === 'add-task') expect(ws.tasks.size).toBe(tasks + 1);
+      for (const title in before) expect(after[title].startsWith(before[title])).toBe(true);
+    }
+    await db.closeAsync?.();
+  };
+  await fc.assert(fc.asyncProperty(fc.array(anyLink, { maxLength: 30, size: 'max' }), tryLinks), runs(40));
 });

@@ -37,10 +37,10 @@ async function describe(path: string): Promise<DriveItem | null> {
 }
 
 /** The library moves bytes only between files, which it takes as paths rather than URIs. */
-async function throughCache<T>(use: (file: File, localPath: string) => Promise<T>): Promise<T> {
+async function throughCache<T>(work: (file: File, localPath: string) => Promise<T>): Promise<T> {
   const file = new File(Paths.cache, randomUUID());
   try {
-    return await use(file, decodeURIComponent(new URL(file.uri).pathname));
+    return await work(file, decodeURIComponent(new URL(file.uri).pathname));
   } finally {
     if (file.exists) file.delete();
   }
