@@ -85,7 +85,7 @@ it('any link adds what it says or changes nothing, and keeps what was there', as
       else if (shortcut.action === 'add-task') expect(ws.tasks.size).toBe(tasks + 1);
       for (const title in before) expect(after[title].startsWith(before[title])).toBe(true);
     }
-    await db.closeAsync?.();
+    await db.closeAsync();
   };
   await fc.assert(fc.asyncProperty(fc.array(anyLink, { maxLength: 30, size: 'max' }), tryLinks), runs(40));
 });
