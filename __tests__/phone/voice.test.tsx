@@ -5,7 +5,7 @@ import { openSettings } from 'expo-linking';
 import { AppState } from 'react-native';
 import { VoiceRecorder } from '../../src/components/attachments/VoiceRecorder';
 import { microphone } from '../../src/platform/audio/microphone';
-import { readAttachment } from '../../src/store/attachmentsStore';
+import { readAttachment } from '../../src/store/attachmentFiles';
 import { createNote } from '../../src/store/notesStore';
 import { saveRecordings } from '../../src/store/recordingActions';
 import { workspace } from '../../src/store/session';

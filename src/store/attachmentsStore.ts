@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import type { Attachment } from '../domain/attachments/attachmentSchema';
 import { writeDrawing, type Stroke } from '../domain/attachments/drawing';
-import * as attachments from '../workspace/attachments';
+import * as attachments from '../workspace/sync/attachments';
 import { action, onChange, request, workspace } from './session';
 
 const NONE: readonly Attachment[] = [];
@@ -27,7 +27,6 @@ onChange(({ loaded, recordKinds }) => {
 export const useAttachments = (noteId: string) =>
   useAttachmentsStore(({ byNote }) => byNote.get(noteId) ?? NONE);
 
-export const readAttachment = request(attachments.readAttachment);
 export const deleteAttachment = action(attachments.deleteAttachment);
 
 export const saveDrawing = request((ws, noteId: string, strokes: readonly Stroke[]) =>

@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 import type { Attachment } from '../domain/attachments/attachmentSchema';
 import { play } from '../platform/audio/play';
-import { readAttachment } from '../workspace/attachments';
-import { reportFailure, workspace } from './session';
+import { readAttachment } from './attachmentFiles';
+import { reportFailure } from './session';
 
 interface Playback {
   id: string;
@@ -31,7 +31,7 @@ export async function playRecording({ id, path }: Attachment): Promise<void> {
     if (error) reportFailure(error);
   };
   try {
-    playback.stop = await play(await readAttachment(workspace, id), path.split('.').at(-1)!, end);
+    playback.stop = await play(await readAttachment(id), path.split('.').at(-1)!, end);
     if (!isCurrent()) playback.stop();
   } catch (error) {
     end(error);

@@ -2,7 +2,7 @@ import PQueue from 'p-queue';
 import { MAX_RECORDING_MINUTES } from '../domain/attachments/recording';
 import { messageOf } from '../domain/refusal';
 import { microphone } from '../platform/audio/microphone';
-import { addAttachment } from '../workspace/attachments';
+import { addAttachment } from '../workspace/sync/attachments';
 import { showMessage } from './messages';
 import { workspace } from './session';
 

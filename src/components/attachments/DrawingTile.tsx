@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper';
 import type { Attachment } from '../../domain/attachments/attachmentSchema';
 import { readDrawing, STROKE_WIDTH, type Drawing } from '../../domain/attachments/drawing';
 import { messageOf } from '../../domain/refusal';
-import { readAttachment } from '../../store/attachmentsStore';
+import { readAttachment } from '../../store/attachmentFiles';
 import { radius, space } from '../../theme/metrics';
 import { Icon } from '../Icon';
 import { Sheet } from '../Sheet';

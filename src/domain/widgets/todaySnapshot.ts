@@ -1,9 +1,9 @@
 import { format } from 'date-fns/format';
-import { compareText } from '../board/rank';
 import { dateOf, shiftDay, weekdayOf, type Day } from '../dates/day';
 import type { Habit } from '../habits/habitSchema';
 import { weekdaysOn } from '../habits/schedule';
 import { linkToOpen } from '../shortcuts/shortcut';
+import { openTasksDueBy } from '../tasks/openTasksDueBy';
 import type { Task } from '../tasks/task';
 
 /** How many days a widget stays right without the app being opened. */
@@ -45,16 +45,7 @@ function rowOf(kind: WidgetRow['kind'], fullText: string, link: string): WidgetR
 
 /** Today's snapshot and those of the days after, so that a widget can turn the page at midnight. */
 export function todaySnapshots(source: WidgetSource, today: Day): TodaySnapshot[] {
-  const lastDay = shiftDay(today, SNAPSHOT_DAYS - 1);
-  // Latest first: in a few rows, what is due today matters more than what is long overdue.
-  const open = [...source.tasks]
-    .filter(({ done, dueDate }) => !done && dueDate !== null && dueDate <= lastDay)
-    .sort(
-      (a, b) =>
-        compareText(b.dueDate!, a.dueDate!) ||
-        compareText(a.noteId, b.noteId) ||
-        a.lineIndex - b.lineIndex,
-    );
+  const open = openTasksDueBy(source.tasks, shiftDay(today, SNAPSHOT_DAYS - 1));
 
   return Array.from({ length: SNAPSHOT_DAYS }, (_, offset) => {
     const day = shiftDay(today, offset);
