@@ -1,0 +1,25 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
+import { IconButton } from '../IconButton';
+import { DrawingCanvas } from './DrawingCanvas';
+import { VoiceRecorder } from './VoiceRecorder';
+
+/** The editor's buttons for voice and, where there is room for it, drawing. */
+export function CaptureButtons({ noteId }: { noteId: string }) {
+  const [tool, setTool] = useState<'voice' | 'drawing'>();
+  const canDraw = useLayout() !== 'phone';
+  const close = () => setTool(undefined);
+  const opener = (next: typeof tool) => () => {
+    Keyboard.dismiss();
+    setTool(next);
+  };
+  return (
+    <>
+      <IconButton icon="microphone-outline" label="Record voice" onPress={opener('voice')} />
+      {canDraw && <IconButton icon="draw" label="Draw" onPress={opener('drawing')} />}
+      {tool === 'voice' && <VoiceRecorder noteId={noteId} onClose={close} />}
+      {tool === 'drawing' && <DrawingCanvas noteId={noteId} onClose={close} />}
+    </>
+  );
+}
