@@ -28,12 +28,12 @@ test('Hand off leads to the paywall, and only a purchase that succeeds opens it'
   await expect(page.getByRole('dialog', { name: 'Hand off' })).toBeVisible();
 
   await app.restart('/pro');
-  await expect(page.getByText('Pro active')).toBeVisible();
+  await expect(page.getByRole('main').getByText('Pro active')).toBeVisible();
 
   app.program.flags = [];
   await app.restart('/pro');
   await expect(page.getByText('Pro comes from your phone')).toBeVisible();
-  await expect(page.getByText('Pro active')).toBeHidden();
+  await expect(page.getByRole('main').getByText('Pro active')).toBeHidden();
   await expect(button('Buy lifetime')).toBeHidden();
 });
 
@@ -51,5 +51,5 @@ test('the wait for a slow store can be cancelled, and the purchase still lands',
   await page.getByRole('button', { name: 'Cancel' }).click();
   await expect(spinner).toBeHidden();
   await page.clock.fastForward('00:10');
-  await expect(page.getByText('Pro active')).toBeVisible();
+  await expect(page.getByRole('main').getByText('Pro active')).toBeVisible();
 });

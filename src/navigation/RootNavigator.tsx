@@ -1,50 +1,17 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, useState, type ComponentType } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useKey } from '../hooks/useKey';
 import { useLayout } from '../hooks/useLayout';
 import { useColours } from '../theme/useColours';
 import { linking } from './linking';
 import { navigate, navigationRef, runEarlyNavigation } from './navigationRef';
-import type { StackRoutes } from './routes';
-import { ScreenFrame } from './ScreenFrame';
-import { stackScreens } from './screens';
+import { StackNavigator } from './StackNavigator';
 import { TabBar } from './TabBar';
-import { TabNavigator } from './TabNavigator';
-
-const Stack = createNativeStackNavigator<StackRoutes>();
-
-const screenOptions = {
-  headerShown: false,
-  // On the web any other presentation takes the screens underneath out of layout.
-  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
-} as const;
-
-const screens = (
-  <Stack.Navigator
-    screenOptions={screenOptions}
-    screenLayout={({ route, children }) => (
-      <ScreenFrame landmark={route.name !== 'Tabs'}>{children}</ScreenFrame>
-    )}
-  >
-    <Stack.Screen name="Tabs" component={TabNavigator} />
-    {stackScreens.map(({ name, title, component }) => (
-      <Stack.Screen
-        key={name}
-        name={name}
-        component={component as ComponentType}
-        options={{ title }}
-        // Another note is another screen, so Back retraces the links that were followed.
-        getId={name === 'Note' ? ({ params }) => (params as StackRoutes['Note']).id : undefined}
-      />
-    ))}
-  </Stack.Navigator>
-);
 
 const documentTitle = {
-  formatter: (options?: { title?: string }) =>
-    [options?.title, 'Notes Habit Tracker'].filter(Boolean).join(' – '),
+  formatter: (options?: { title?: string }, route?: { name: string }) =>
+    `${options?.title ?? route?.name} – Notes Habit Tracker`,
 };
 
 export function RootNavigator() {
@@ -82,7 +49,7 @@ export function RootNavigator() {
             runEarlyNavigation();
           }}
         >
-          {screens}
+          <StackNavigator />
         </NavigationContainer>
       </View>
     </View>

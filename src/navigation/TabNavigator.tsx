@@ -1,10 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ComponentType } from 'react';
 import { Platform } from 'react-native';
 import { useLayout } from '../hooks/useLayout';
 import type { TabRoutes } from './routes';
 import { ScreenFrame } from './ScreenFrame';
-import { tabScreens } from './screens';
+import { screens } from './screens';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
 
@@ -20,13 +19,8 @@ export function TabNavigator() {
       screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
       tabBar={({ state }) => hasBar && <TabBar current={state.routes[state.index]?.name} />}
     >
-      {TABS.filter(({ name }) => tabScreens[name]).map(({ name, label }) => (
-        <Tab.Screen
-          key={name}
-          name={name}
-          component={tabScreens[name] as ComponentType}
-          options={{ title: label }}
-        />
+      {TABS.map(({ name, label }) => (
+        <Tab.Screen key={name} name={name} component={screens[name]} options={{ title: label }} />
       ))}
     </Tab.Navigator>
   );

@@ -1,66 +1,23 @@
-import type { ComponentType } from 'react';
 import { TodosScreen } from '../screens/todos/TodosScreen';
 import { lazyScreen } from './lazyScreen';
-import type { StackRoutes, TabName } from './routes';
 
-// Each screen declares its own route's props, which a table cannot tell apart.
-type AnyScreen = ComponentType<never>;
-
-export const tabScreens: Partial<Record<TabName, AnyScreen>> = {
-  Today: lazyScreen(async () => (await import('../screens/today/TodayScreen')).TodayScreen),
-  Notes: lazyScreen(async () => (await import('../screens/notes/NotesScreen')).NotesScreen),
+/** Only To-dos is in the first bundle, so that the board starts fast. */
+export const screens = {
   Todos: TodosScreen,
-  Habits: lazyScreen(async () => (await import('../screens/habits/HabitsScreen')).HabitsScreen),
-  More: lazyScreen(async () => (await import('../screens/more/MoreScreen')).MoreScreen),
+  Today: lazyScreen(() => import('../screens/today/TodayScreen').then((m) => m.TodayScreen)),
+  Notes: lazyScreen(() => import('../screens/notes/NotesScreen').then((m) => m.NotesScreen)),
+  Note: lazyScreen(() => import('../screens/notes/NoteScreen').then((m) => m.NoteScreen)),
+  Search: lazyScreen(() => import('../screens/notes/SearchScreen').then((m) => m.SearchScreen)),
+  History: lazyScreen(() => import('../screens/notes/HistoryScreen').then((m) => m.HistoryScreen)),
+  Graph: lazyScreen(() => import('../screens/notes/GraphScreen').then((m) => m.GraphScreen)),
+  Habits: lazyScreen(() => import('../screens/habits/HabitsScreen').then((m) => m.HabitsScreen)),
+  Habit: lazyScreen(() => import('../screens/habits/HabitScreen').then((m) => m.HabitScreen)),
+  More: lazyScreen(() => import('../screens/more/MoreScreen').then((m) => m.MoreScreen)),
+  SavedLinks: lazyScreen(() =>
+    import('../screens/more/SavedLinksScreen').then((m) => m.SavedLinksScreen),
+  ),
+  Paywall: lazyScreen(() => import('../screens/more/PaywallScreen').then((m) => m.PaywallScreen)),
+  Settings: lazyScreen(() =>
+    import('../screens/more/SettingsScreen').then((m) => m.SettingsScreen),
+  ),
 };
-
-export const stackScreens: { name: keyof StackRoutes; title: string; component: AnyScreen }[] = [
-  {
-    name: 'Note',
-    title: 'Note',
-    component: lazyScreen(async () => (await import('../screens/notes/NoteScreen')).NoteScreen),
-  },
-  {
-    name: 'Search',
-    title: 'Search',
-    component: lazyScreen(async () => (await import('../screens/notes/SearchScreen')).SearchScreen),
-  },
-  {
-    name: 'History',
-    title: 'Version history',
-    component: lazyScreen(
-      async () => (await import('../screens/notes/HistoryScreen')).HistoryScreen,
-    ),
-  },
-  {
-    name: 'Graph',
-    title: 'Graph',
-    component: lazyScreen(async () => (await import('../screens/notes/GraphScreen')).GraphScreen),
-  },
-  {
-    name: 'Habit',
-    title: 'Habit',
-    component: lazyScreen(async () => (await import('../screens/habits/HabitScreen')).HabitScreen),
-  },
-  {
-    name: 'SavedLinks',
-    title: 'Saved links',
-    component: lazyScreen(
-      async () => (await import('../screens/more/SavedLinksScreen')).SavedLinksScreen,
-    ),
-  },
-  {
-    name: 'Paywall',
-    title: 'Pro',
-    component: lazyScreen(
-      async () => (await import('../screens/more/PaywallScreen')).PaywallScreen,
-    ),
-  },
-  {
-    name: 'Settings',
-    title: 'Settings',
-    component: lazyScreen(
-      async () => (await import('../screens/more/SettingsScreen')).SettingsScreen,
-    ),
-  },
-];

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { createContext, use, useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from '../input';
 import { useScreenActive } from '../../hooks/useScreenActive';
@@ -12,10 +12,14 @@ interface Props {
   children: ReactNode;
 }
 
+/** False during an overlay's first render: one inside it must open later, to end up on top. */
+const RoomAbove = createContext(true);
+
 function OpenOverlay({ label, scrim, onClose, children }: Props) {
   // Taken while rendering, before a field inside can take the focus.
   const [restoreFocus] = useState(rememberFocus);
   useEffect(() => restoreFocus, [restoreFocus]);
+  const opened = useDeferredValue(true, false);
 
   // Not a Pressable, which the focus trap would stop at.
   const dismiss = Platform.OS === 'web' ? { onClick: onClose } : { onTouchEnd: onClose };
@@ -30,7 +34,7 @@ function OpenOverlay({ label, scrim, onClose, children }: Props) {
     >
       <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
         <View {...dismiss} style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]} />
-        {children}
+        <RoomAbove value={opened}>{children}</RoomAbove>
       </GestureHandlerRootView>
     </Modal>
   );
@@ -41,7 +45,7 @@ function OpenOverlay({ label, scrim, onClose, children }: Props) {
  * It steps aside while another screen, such as the paywall, covers the one that opened it.
  */
 export function Overlay(props: Props) {
-  return useScreenActive() ? <OpenOverlay {...props} /> : null;
+  return useScreenActive() && use(RoomAbove) ? <OpenOverlay {...props} /> : null;
 }
 
 const styles = StyleSheet.create({
