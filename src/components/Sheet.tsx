@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING_SHADOW, radius, space } from '../theme/metrics';
 import { useColours } from '../theme/useColours';
 import { IconButton } from './IconButton';
-import { MessageHost } from './overlay/MessageHost';
 import { Overlay } from './overlay/Overlay';
 
 interface Props {
@@ -52,7 +51,6 @@ export function Sheet(props: Props) {
           )}
         </View>
       </KeyboardAvoidingView>
-      <MessageHost inDialog />
     </Overlay>
   );
 }

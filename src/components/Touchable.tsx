@@ -16,12 +16,13 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
   ref?: Ref<View>;
 }
 
-/** On the web, Pressable answers Space only for buttons; boxes, radios and tabs need it too. */
-function spaceKeyProps({ role, disabled, onPress }: TouchableProps) {
+/** The key that Pressable leaves out on the web: Enter for links, Space for boxes, radios and tabs. */
+function missingKeyProps({ role, disabled, onPress }: TouchableProps) {
   if (Platform.OS !== 'web' || disabled || !role || role === 'button') return null;
+  const key = role === 'link' ? 'Enter' : ' ';
   return {
     onKeyDown(event: KeyboardEvent) {
-      if (event.key !== ' ' || event.target !== event.currentTarget) return;
+      if (event.key !== key || event.target !== event.currentTarget) return;
       event.preventDefault();
       if (!event.repeat) onPress?.();
     },
@@ -39,7 +40,7 @@ export function Touchable({ style, onPress, ...props }: TouchableProps) {
   return (
     <Pressable
       role="button"
-      {...spaceKeyProps({ ...props, onPress })}
+      {...missingKeyProps({ ...props, onPress })}
       {...props}
       onPress={onPress && (() => onPress())}
       style={(state) => [style, shade(state)]}

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ComponentType } from 'react';
 import { Platform } from 'react-native';
 import { useLayout } from '../hooks/useLayout';
 import type { TabRoutes } from './routes';
@@ -20,7 +21,12 @@ export function TabNavigator() {
       tabBar={({ state }) => hasBar && <TabBar current={state.routes[state.index]?.name} />}
     >
       {TABS.map(({ name, label }) => (
-        <Tab.Screen key={name} name={name} component={screens[name]} options={{ title: label }} />
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={screens[name] as ComponentType}
+          options={{ title: label }}
+        />
       ))}
     </Tab.Navigator>
   );

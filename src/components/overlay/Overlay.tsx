@@ -1,6 +1,16 @@
-import { createContext, use, useDeferredValue, useEffect, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useDeferredValue,
+  useEffect,
+  useId,
+  useState,
+  type ReactNode,
+} from 'react';
 import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from '../input';
+import { MessageHost } from './MessageHost';
+import { addOverlay, useOpenOverlays } from './openOverlays';
 import { useScreenActive } from '../../hooks/useScreenActive';
 import { rememberFocus } from '../../platform/focus';
 
@@ -19,6 +29,9 @@ function OpenOverlay({ label, scrim, onClose, children }: Props) {
   // Taken while rendering, before a field inside can take the focus.
   const [restoreFocus] = useState(rememberFocus);
   useEffect(() => restoreFocus, [restoreFocus]);
+  const id = useId();
+  useEffect(() => addOverlay(id), [id]);
+  const covered = useOpenOverlays((open) => open.slice(0, -1).some((each) => each.id === id));
   const opened = useDeferredValue(true, false);
 
   // Not a Pressable, which the focus trap would stop at.
@@ -30,11 +43,14 @@ function OpenOverlay({ label, scrim, onClose, children }: Props) {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
+      // On phones the overlay above is this one's child, and would be hidden with it.
+      aria-hidden={covered && Platform.OS === 'web'}
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
         <View {...dismiss} style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]} />
         <RoomAbove value={opened}>{children}</RoomAbove>
+        <MessageHost overlayId={id} />
       </GestureHandlerRootView>
     </Modal>
   );
