@@ -14,7 +14,8 @@ test('a note is written with Enter, Tab and the toolbar, all of which can be und
   await expect(noteBody(page)).toBeVisible();
   await page.keyboard.type('Shopping\nMilk');
   await button(page, 'Checkbox').click();
-  await page.keyboard.type('\nOat\t');
+  await page.keyboard.type('\nOat');
+  await page.keyboard.press('Tab');
   await button(page, 'Due date').click();
   await page.getByRole('menuitem', { name: 'Tomorrow' }).click();
   const written = `- [ ] Milk\n    - [ ] Oat @${dayFromNow(1)}`;

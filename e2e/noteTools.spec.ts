@@ -9,12 +9,12 @@ test('restoring the older of two snapshots keeps the replaced text', async ({ ap
   await unlockPro(app);
   await app.open('/notes');
   await button(page, 'New note').click();
-  await noteBody(page).fill('First');
-  await button(page, 'Back').click();
-  await button(page, 'Untitled').click();
-  await noteBody(page).fill('Second');
-  await button(page, 'Back').click();
-  await button(page, 'Untitled').click();
+  for (const text of ['First', 'Second']) {
+    await noteBody(page).fill(text);
+    await button(page, 'Back').click();
+    await expect.poll(() => app.folder.read('Untitled.md')).toContain(text);
+    await button(page, 'Untitled').click();
+  }
   await noteBody(page).fill('Third');
 
   const versions = page.getByTestId('version-row');

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
@@ -21,15 +21,18 @@ export function NoteScreen({ route: { params } }: ScreenProps<'Note'>) {
   const backgroundColor = useColours().surface;
   const { bottom } = useSafeAreaInsets();
   const field = useRef<BodyInputHandle>(null);
+  // The browser's Back hands over equal params anew, which must not move the caret.
+  const { line, offset, length } = params;
+  const place = useMemo(() => ({ line, offset, length }), [line, offset, length]);
   // Being opened again, at a line or a match, goes back to editing.
   const [previewedAt, setPreviewedAt] = useState<NotePlace>();
-  const previewing = previewedAt === params;
+  const previewing = previewedAt === place;
 
   if (!note || (note.presence !== 'present' && !note.dailyDate)) return <AbsentNote note={note} />;
 
   const togglePreview = () => {
     Keyboard.dismiss();
-    setPreviewedAt(previewing ? undefined : params);
+    setPreviewedAt(previewing ? undefined : place);
   };
   const actions = (
     <>
@@ -53,7 +56,7 @@ export function NoteScreen({ route: { params } }: ScreenProps<'Note'>) {
       <Screen back wide title={note.title} heading={<View />} actions={actions}>
         <TitleField note={note} onSubmit={() => field.current?.focus()} />
         <View style={previewing ? styles.hidden : styles.fill}>
-          <BodyField key={note.id} fill ref={field} noteId={note.id} label="Note" place={params} />
+          <BodyField key={note.id} fill ref={field} noteId={note.id} label="Note" place={place} />
         </View>
         {previewing && <NotePreview noteId={note.id} />}
         <NoteToolbar noteId={note.id} field={field} previewing={previewing} />
