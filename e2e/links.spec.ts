@@ -23,9 +23,9 @@ test('renaming B to C rewrites A, and the graph joins A and C', async ({ app, pa
   const [a, c] = [button(page, 'A, linked with C'), button(page, 'C, linked with A')];
   const place = async (node = a) => (await node.boundingBox()) ?? { x: NaN, y: NaN };
   const start = await place();
-  await page.mouse.move(start.x + 50, start.y + 15);
+  await page.mouse.move(start.x + 20, start.y + 15);
   await page.mouse.down();
-  await page.mouse.move(start.x + 130, start.y + 15, { steps: 4 });
+  await page.mouse.move(start.x + 100, start.y + 15, { steps: 4 });
   await page.mouse.up();
   await expect.poll(async () => (await place()).x).toBeCloseTo(start.x + 80, -1);
 

@@ -1,7 +1,7 @@
 import { cameraFitting, panned, project, zoomed } from '../../src/domain/graph/camera';
 import { layOut } from '../../src/domain/graph/layOut';
 import { buildGraph } from '../../src/domain/graph/noteGraph';
-import { nodeNear, sceneOf } from '../../src/domain/graph/scene';
+import { nodeAt, sceneOf } from '../../src/domain/graph/scene';
 
 const graphOf = (links) =>
   buildGraph(
@@ -35,9 +35,14 @@ test('a fitted scene names every note of a small graph, and a tap finds the one 
   Array.from(layOut(graph));
   const view = { width: 390, height: 700 };
   const camera = cameraFitting(graph.nodes, view);
-  const { labels } = sceneOf(graph, camera, view, view);
+  const scene = sceneOf(graph, camera, view, view);
+  const { labels } = scene;
   expect(labels.map(({ node }) => node.id).sort()).toEqual(['a', 'b', 'c', 'd']);
-  expect(nodeNear(graph.nodes, camera, labels[2], 22)).toBe(labels[2].node);
+  const onName = { x: labels[2].x + 1, y: labels[2].y + 40 };
+  expect(nodeAt(graph.nodes, scene, onName)).toBe(labels[2].node);
+  const underName = { x: camera.x + onName.x / camera.scale, y: camera.y + onName.y / camera.scale };
+  expect(nodeAt([...graph.nodes, underName], scene, onName)).toBe(underName);
+  expect(nodeAt(graph.nodes, scene, { x: 900, y: 0 })).toBeUndefined();
   expect(sceneOf(graph, panned(camera, { x: 5000, y: 0 }), view, view).dots).toBe('');
 });
 

@@ -81,7 +81,10 @@ export function BodyInput({ text, font, fill, ref, ...props }: BodyInputProps) {
   };
 
   return (
+    <>
+    <style>{`.note-body::placeholder { color: ${colours.outline} }`}</style>
     <textarea
+      className="note-body"
       ref={element}
       data-testid="note-body"
       aria-label={props.label}
@@ -108,6 +111,7 @@ export function BodyInput({ text, font, fill, ref, ...props }: BodyInputProps) {
         lineHeight: `${font.lineHeight}px`,
       }}
     />
+</>
   );
 }
 

@@ -10,8 +10,7 @@ import {
 } from '../../domain/graph/camera';
 import { layOut } from '../../domain/graph/layOut';
 import type { GraphNode, NoteGraph } from '../../domain/graph/noteGraph';
-import { nodeNear, sceneOf, type Scene } from '../../domain/graph/scene';
-import { TOUCH_TARGET } from '../../theme/metrics';
+import { nodeAt, sceneOf, type Scene } from '../../domain/graph/scene';
 
 /** The drawing reaches this far past each edge of the view, so that a drag uncovers more of it. */
 export const OVERSCAN = 200;
@@ -72,7 +71,7 @@ export class GraphController {
   }
 
   nodeAt(at: Point): GraphNode | undefined {
-    return nodeNear(this.graph.nodes, this.camera, this.fromMiddle(at), TOUCH_TARGET / 2);
+    return nodeAt(this.graph.nodes, this.scene(), this.fromMiddle(at));
   }
 
   /** Call it once a scene is on screen. */
@@ -112,10 +111,14 @@ export class GraphController {
   }
 
   private draw(): void {
-    const { graph, view } = this;
-    if (this.followsLayout) this.camera = cameraFitting(graph.nodes, view);
-    const area = { width: view.width + 2 * OVERSCAN, height: view.height + 2 * OVERSCAN };
-    this.onScene(sceneOf(graph, this.camera, area, view), this.steps === null);
+    if (this.followsLayout) this.camera = cameraFitting(this.graph.nodes, this.view);
+    this.onScene(this.scene(), this.steps === null);
     this.drawnAt = Date.now();
+  }
+
+  private scene(): Scene {
+    const { graph, camera, view } = this;
+    const area = { width: view.width + 2 * OVERSCAN, height: view.height + 2 * OVERSCAN };
+    return sceneOf(graph, camera, area, view);
   }
 }

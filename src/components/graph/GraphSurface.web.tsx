@@ -36,7 +36,6 @@ export function GraphSurface({ controller, onTap, children }: SurfaceProps) {
     const from = pointers.current.get(event.pointerId);
     const to = pointIn(event.currentTarget, event);
     if (!from || (!dragged.current && distance(from, to) < TAP_SLOP)) return;
-    // Captured only now, so that a label gets its click but does not get the end of a drag.
     event.currentTarget.setPointerCapture(event.pointerId);
     dragged.current = true;
     pointers.current.set(event.pointerId, to);
@@ -60,7 +59,7 @@ export function GraphSurface({ controller, onTap, children }: SurfaceProps) {
       onPointerMove={move}
       onPointerUp={lift}
       onPointerCancel={lift}
-      onClick={(event) => !dragged.current && onTap(pointIn(event.currentTarget, event))}
+      onClick={(event) => event.detail > 0 && !dragged.current && onTap(pointIn(event.currentTarget, event))}
     >
       {children}
     </div>

@@ -74,15 +74,7 @@ export function GraphView({ graph }: { graph: NoteGraph }) {
                 strokeLinecap="round"
               />
             </Svg>
-            {scene.labels.map(({ node, x, y }) => (
-              <NodeLabel
-                key={node.id}
-                node={node}
-                nodes={graph.nodes}
-                x={width / 2 + x}
-                y={height / 2 + y}
-              />
-            ))}
+            <View style={styles.middle}>{scene.labels.map((label) => (<NodeLabel key={label.node.id} label={label} nodes={graph.nodes} />))}</View>
           </Animated.View>
         )}
       </GraphSurface>
@@ -96,5 +88,6 @@ const ownLayer = Platform.OS === 'web' && ({ willChange: 'transform' } as ViewSt
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  middle: { position: 'absolute', left: '50%', top: '50%' },
   drawing: { position: 'absolute', left: -OVERSCAN, top: -OVERSCAN },
 });

@@ -4,7 +4,7 @@ import type { GraphController } from './GraphController';
 
 export interface SurfaceProps {
   controller: GraphController;
-  /** A tap that no label took, measured from the top left. */
+  /** Measured from the top left. */
   onTap: (at: Point) => void;
   children: ReactNode;
 }

@@ -4,9 +4,12 @@ import type { GraphNode, NoteGraph } from './noteGraph';
 /** More lines than this are a grey wash, so the rest wait for a closer look. */
 const MAX_EDGES = 2500;
 const MAX_LABELS = 60;
-export const LABEL_SIZE = { width: 112, height: 46 };
+const LABEL = { minWidth: 44, maxWidth: 140, letterWidth: 8, height: 44, rise: 14 };
+const ON_DOT = 10;
+const NEAR_DOT = 22;
 
-export interface Label extends Point {
+/** A box that holds a node's dot and, under it, its name. */
+export interface Label extends Point, Size {
   node: GraphNode;
 }
 
@@ -41,31 +44,42 @@ export function sceneOf(
   }
 
   let dots = '';
-  const candidates: Label[] = [];
+  const inView: GraphNode[] = [];
   for (const node of nodes) {
     const point = project(node, camera);
     if (within(point, area)) dots += `M${text(point)}h.1`;
-    if (within(point, view)) candidates.push({ x: point.x, y: point.y, node });
+    if (within(point, view)) inView.push(node);
   }
-  candidates.sort((a, b) => b.node.neighbours.length - a.node.neighbours.length);
 
   const labels: Label[] = [];
-  for (const candidate of candidates) {
-    const overlaps = ({ x, y }: Point) =>
-      Math.abs(x - candidate.x) < LABEL_SIZE.width && Math.abs(y - candidate.y) < LABEL_SIZE.height;
-    if (!labels.some(overlaps) && labels.push(candidate) === MAX_LABELS) break;
+  for (const node of inView.sort((a, b) => b.neighbours.length - a.neighbours.length)) {
+    const label = labelOf(node, camera);
+    if (!labels.some((other) => overlap(label, other)) && labels.push(label) === MAX_LABELS) break;
   }
   const dotSize = Math.max(3, Math.min(14, 14 * camera.scale));
   return { camera, edges: edgePath, dots, dotSize, labels };
 }
 
-/** The node nearest to a point of the view, if one is within `reach` points of it. */
-export function nodeNear(nodes: readonly GraphNode[], camera: Camera, at: Point, reach: number) {
-  let nearest: GraphNode | undefined;
+/** What a tap means: a dot that it is on, else a name, else a dot close by. */
+export function nodeAt(nodes: readonly GraphNode[], { camera, labels }: Scene, at: Point) {
+  let nearest = { node: nodes[0], distance: Infinity };
   for (const node of nodes) {
     const { x, y } = project(node, camera);
     const distance = Math.hypot(x - at.x, y - at.y);
-    if (distance <= reach) [nearest, reach] = [node, distance];
+    if (distance < nearest.distance) nearest = { node, distance };
   }
-  return nearest;
+  const named = labels.find((label) => overlap(label, { ...at, width: 0, height: 0 }));
+  if (named && nearest.distance > ON_DOT * Math.min(1, camera.scale * 2)) return named.node;
+  return nearest.distance <= NEAR_DOT ? nearest.node : undefined;
+}
+
+function labelOf(node: GraphNode, camera: Camera): Label {
+  const { x, y } = project(node, camera);
+  const wanted = (node.title.length + 2) * LABEL.letterWidth;
+  const width = Math.max(LABEL.minWidth, Math.min(LABEL.maxWidth, wanted));
+  return { node, x: x - width / 2, y: y - LABEL.rise, width, height: LABEL.height };
+}
+
+function overlap(a: Point & Size, b: Point & Size): boolean {
+  return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
 }
