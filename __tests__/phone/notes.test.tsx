@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
+import { TextInput } from 'react-native';
 import { navigate, openNote } from '../../src/navigation/navigationRef';
 import { createNote, readBody } from '../../src/store/notesStore';
 import { workspace } from '../../src/store/session';
@@ -9,6 +10,7 @@ import { press, renderApp, settle } from '../support/renderApp';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
+const setSelection = (TextInput.prototype.setSelection = jest.fn());
 const body = () => screen.getByLabelText('Note');
 const moveCaret = (at) =>
   fireEvent(body(), 'selectionChange', { nativeEvent: { selection: { start: at, end: at } } });
@@ -29,6 +31,7 @@ test('a note is written with the toolbar and Enter, ticked in the preview and de
   moveCaret(11);
   fireEvent.changeText(body(), '- [ ] Milk\n');
   expect(body()).toHaveDisplayValue('- [ ] Milk\n- [ ] ', { normalizer: String });
+  expect(setSelection).toHaveBeenLastCalledWith(17, 17);
   fireEvent.changeText(body(), '- [ ] Milk\n- [ ] Oats');
 
   await press('button', 'Preview');
