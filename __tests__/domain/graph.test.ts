@@ -40,7 +40,10 @@ test('a fitted scene names every note of a small graph, and a tap finds the one 
   expect(labels.map(({ node }) => node.id).sort()).toEqual(['a', 'b', 'c', 'd']);
   const onName = { x: labels[2].x + 1, y: labels[2].y + 40 };
   expect(nodeAt(graph.nodes, scene, onName)).toBe(labels[2].node);
-  const underName = { x: camera.x + onName.x / camera.scale, y: camera.y + onName.y / camera.scale };
+  const underName = {
+    x: camera.x + onName.x / camera.scale,
+    y: camera.y + onName.y / camera.scale,
+  };
   expect(nodeAt([...graph.nodes, underName], scene, onName)).toBe(underName);
   expect(nodeAt(graph.nodes, scene, { x: 900, y: 0 })).toBeUndefined();
   expect(sceneOf(graph, panned(camera, { x: 5000, y: 0 }), view, view).dots).toBe('');

@@ -82,36 +82,36 @@ export function BodyInput({ text, font, fill, ref, ...props }: BodyInputProps) {
 
   return (
     <>
-    <style>{`.note-body::placeholder { color: ${colours.outline} }`}</style>
-    <textarea
-      className="note-body"
-      ref={element}
-      data-testid="note-body"
-      aria-label={props.label}
-      placeholder={props.placeholder}
-      dir="auto"
-      onKeyDown={onKeyDown}
-      onInput={({ currentTarget }) => {
-        isWriting.current = true;
-        props.onChangeText(currentTarget.value);
-      }}
-      onClick={(event) => {
-        isWriting.current = true;
-        if (event.ctrlKey || event.metaKey) props.onFollow(event.currentTarget.selectionStart);
-      }}
-      onBlur={() => (isWriting.current = false)}
-      onSelect={({ currentTarget }) => props.onCaret(currentTarget.selectionStart)}
-      style={{
-        ...styles.area,
-        ...(fill ? styles.fill : styles.grow),
-        color: colours.onSurface,
-        caretColor: colours.primary,
-        fontFamily: font.regular.fontFamily ?? SYSTEM_FONT,
-        fontSize: font.fontSize,
-        lineHeight: `${font.lineHeight}px`,
-      }}
-    />
-</>
+      <style>{`.note-body::placeholder { color: ${colours.outline} }`}</style>
+      <textarea
+        className="note-body"
+        ref={element}
+        data-testid="note-body"
+        aria-label={props.label}
+        placeholder={props.placeholder}
+        dir="auto"
+        onKeyDown={onKeyDown}
+        onInput={({ currentTarget }) => {
+          isWriting.current = true;
+          props.onChangeText(currentTarget.value);
+        }}
+        onClick={(event) => {
+          isWriting.current = true;
+          if (event.ctrlKey || event.metaKey) props.onFollow(event.currentTarget.selectionStart);
+        }}
+        onBlur={() => (isWriting.current = false)}
+        onSelect={({ currentTarget }) => props.onCaret(currentTarget.selectionStart)}
+        style={{
+          ...styles.area,
+          ...(fill ? styles.fill : styles.grow),
+          color: colours.onSurface,
+          caretColor: colours.primary,
+          fontFamily: font.regular.fontFamily ?? SYSTEM_FONT,
+          fontSize: font.fontSize,
+          lineHeight: `${font.lineHeight}px`,
+        }}
+      />
+    </>
   );
 }
 

@@ -4,6 +4,7 @@ import { insertWebLink } from '../../domain/editor/commands';
 import { useProGate } from '../../hooks/useProGate';
 import { CONTENT_WIDTH, space } from '../../theme/metrics';
 import { useColours } from '../../theme/useColours';
+import { CaptureButtons } from '../attachments/CaptureButtons';
 import { IconButton } from '../IconButton';
 import { FontSheet } from '../notes/FontSheet';
 import type { BodyInputHandle } from './bodyInputProps';
@@ -30,6 +31,7 @@ export function NoteToolbar({ noteId, field, previewing }: Props) {
       <View style={styles.tools}>
         <EditButtons field={field} disabled={previewing} />
         <View style={styles.group}>
+          <CaptureButtons noteId={noteId} />
           <IconButton
             icon="link-variant-plus"
             label="Add saved link"

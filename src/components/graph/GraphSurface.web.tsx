@@ -59,7 +59,9 @@ export function GraphSurface({ controller, onTap, children }: SurfaceProps) {
       onPointerMove={move}
       onPointerUp={lift}
       onPointerCancel={lift}
-      onClick={(event) => event.detail > 0 && !dragged.current && onTap(pointIn(event.currentTarget, event))}
+      onClick={(event) =>
+        event.detail > 0 && !dragged.current && onTap(pointIn(event.currentTarget, event))
+      }
     >
       {children}
     </div>

@@ -74,7 +74,11 @@ export function GraphView({ graph }: { graph: NoteGraph }) {
                 strokeLinecap="round"
               />
             </Svg>
-            <View style={styles.middle}>{scene.labels.map((label) => (<NodeLabel key={label.node.id} label={label} nodes={graph.nodes} />))}</View>
+            <View style={styles.middle}>
+              {scene.labels.map((label) => (
+                <NodeLabel key={label.node.id} label={label} nodes={graph.nodes} />
+              ))}
+            </View>
           </Animated.View>
         )}
       </GraphSurface>

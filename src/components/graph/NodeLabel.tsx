@@ -18,7 +18,11 @@ function describe({ title, neighbours }: GraphNode, nodes: readonly GraphNode[])
 const withoutPointer = (open: () => void) =>
   Platform.OS === 'web'
     ? { onClick: ({ detail }: MouseEvent) => detail === 0 && open() }
-    : { accessible: true, accessibilityActions: [{ name: 'activate' }], onAccessibilityAction: open };
+    : {
+        accessible: true,
+        accessibilityActions: [{ name: 'activate' }],
+        onAccessibilityAction: open,
+      };
 
 export function NodeLabel({ label, nodes }: { label: Label; nodes: readonly GraphNode[] }) {
   const { onSurface, background } = useColours();
@@ -30,7 +34,10 @@ export function NodeLabel({ label, nodes }: { label: Label; nodes: readonly Grap
       {...withoutPointer(() => openNote(node.id))}
       style={[styles.label, { left: x, top: y, width, minHeight: height }]}
     >
-      <Text numberOfLines={1} style={[styles.title, { color: onSurface, backgroundColor: background }]}>
+      <Text
+        numberOfLines={1}
+        style={[styles.title, { color: onSurface, backgroundColor: background }]}
+      >
         {node.title}
       </Text>
     </View>
@@ -38,6 +45,18 @@ export function NodeLabel({ label, nodes }: { label: Label; nodes: readonly Grap
 }
 
 const styles = StyleSheet.create({
-  label: { position: 'absolute', alignItems: 'center', paddingTop: space.xl, borderRadius: radius.sm, cursor: 'pointer' },
-  title: { maxWidth: '100%', paddingHorizontal: 2, borderRadius: 4, fontSize: 13, fontWeight: '500' },
+  label: {
+    position: 'absolute',
+    alignItems: 'center',
+    paddingTop: space.xl,
+    borderRadius: radius.sm,
+    cursor: 'pointer',
+  },
+  title: {
+    maxWidth: '100%',
+    paddingHorizontal: 2,
+    borderRadius: 4,
+    fontSize: 13,
+    fontWeight: '500',
+  },
 });

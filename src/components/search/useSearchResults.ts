@@ -13,13 +13,11 @@ export function useSearchResults(query: string, limit: number) {
 
   return useMemo(() => {
     if (query.trim() !== '') return { ...search(query, limit), reading };
-    const hits = notes
-      .slice(0, RECENT_NOTES)
-      .map(({ id, title }): SearchHit => ({
-        id,
-        title: { before: title, match: '', after: '' },
-        snippet: null,
-      }));
+    const hits = notes.slice(0, RECENT_NOTES).map(({ id, title }): SearchHit => ({
+      id,
+      title: { before: title, match: '', after: '' },
+      snippet: null,
+    }));
     return { hits, total: hits.length, reading };
   }, [query, limit, notes, reading]);
 }

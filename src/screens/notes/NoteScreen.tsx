@@ -1,6 +1,7 @@
 import { useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AttachmentStrip } from '../../components/attachments/AttachmentStrip';
 import { Button } from '../../components/Button';
 import { BodyField } from '../../components/editor/BodyField';
 import type { BodyInputHandle } from '../../components/editor/bodyInputProps';
@@ -14,6 +15,7 @@ import { Screen } from '../../components/Screen';
 import { SyncIndicator } from '../../components/sync/SyncIndicator';
 import type { NotePlace, ScreenProps } from '../../navigation/routes';
 import { useNote } from '../../store/notesStore';
+import { CONTENT_WIDTH } from '../../theme/metrics';
 import { useColours } from '../../theme/useColours';
 
 export function NoteScreen({ route: { params } }: ScreenProps<'Note'>) {
@@ -59,6 +61,9 @@ export function NoteScreen({ route: { params } }: ScreenProps<'Note'>) {
           <BodyField key={note.id} fill ref={field} noteId={note.id} label="Note" place={place} />
         </View>
         {previewing && <NotePreview noteId={note.id} />}
+        <View style={styles.column}>
+          <AttachmentStrip noteId={note.id} />
+        </View>
         <NoteToolbar noteId={note.id} field={field} previewing={previewing} />
       </Screen>
     </KeyboardAvoidingView>
@@ -67,6 +72,7 @@ export function NoteScreen({ route: { params } }: ScreenProps<'Note'>) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  column: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
   // Still mounted, so that the caret and the undo history outlast a preview.
   hidden: { display: 'none' },
 });
