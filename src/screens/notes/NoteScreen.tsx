@@ -12,7 +12,6 @@ import { KeyboardAvoidingView } from '../../components/input';
 import { AbsentNote } from '../../components/notes/AbsentNote';
 import { NotePreview } from '../../components/preview/NotePreview';
 import { Screen } from '../../components/Screen';
-import { SyncIndicator } from '../../components/sync/SyncIndicator';
 import type { NotePlace, ScreenProps } from '../../navigation/routes';
 import { useNote } from '../../store/notesStore';
 import { CONTENT_WIDTH } from '../../theme/metrics';
@@ -38,7 +37,6 @@ export function NoteScreen({ route: { params } }: ScreenProps<'Note'>) {
   };
   const actions = (
     <>
-      <SyncIndicator />
       <Button
         icon={previewing ? 'pencil-outline' : 'eye-outline'}
         label={previewing ? 'Edit' : 'Preview'}
