@@ -1,4 +1,4 @@
-import { lazy, Suspense, useState, type RefObject } from 'react';
+import { useState, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { insertWebLink } from '../../domain/editor/commands';
 import { useProGate } from '../../hooks/useProGate';
@@ -7,12 +7,9 @@ import { useColours } from '../../theme/useColours';
 import { CaptureButtons } from '../attachments/CaptureButtons';
 import { IconButton } from '../IconButton';
 import { FontSheet } from '../notes/FontSheet';
+import { SavedLinkDialog } from '../savedLinks/SavedLinkDialog';
 import type { BodyInputHandle } from './bodyInputProps';
 import { EditButtons } from './EditButtons';
-
-const SavedLinkDialog = lazy(async () => ({
-  default: (await import('../savedLinks/SavedLinkDialog')).SavedLinkDialog,
-}));
 
 interface Props {
   noteId: string;
@@ -44,16 +41,14 @@ export function NoteToolbar({ noteId, field, previewing }: Props) {
           />
         </View>
       </View>
-      <Suspense>
-        {dialog === 'font' && <FontSheet noteId={noteId} onClose={close} />}
-        {dialog === 'link' && (
-          <SavedLinkDialog
-            onClose={close}
-            // Once the dialog has handed the focus back.
-            onSaved={(link) => setTimeout(() => field.current?.run(insertWebLink(link)))}
-          />
-        )}
-      </Suspense>
+      {dialog === 'font' && <FontSheet noteId={noteId} onClose={close} />}
+      {dialog === 'link' && (
+        <SavedLinkDialog
+          onClose={close}
+          // Once the dialog has handed the focus back.
+          onSaved={(link) => setTimeout(() => field.current?.run(insertWebLink(link)))}
+        />
+      )}
     </View>
   );
 }

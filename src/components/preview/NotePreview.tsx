@@ -1,14 +1,12 @@
-import { lazy, Suspense } from 'react';
 import { setTaskDone } from '../../domain/tasks/editBody';
 import type { TaskLine } from '../../domain/tasks/task';
 import { useNoteFont } from '../../hooks/useFont';
+import { lazyScreen } from '../../navigation/lazyScreen';
 import { haptics } from '../../platform/haptics';
 import { saveDraft, typeInDraft, useDraft } from '../../store/draftsStore';
 import { Loading } from '../Loading';
 
-const MarkdownPreview = lazy(async () => ({
-  default: (await import('./MarkdownPreview')).MarkdownPreview,
-}));
+const MarkdownPreview = lazyScreen(async () => (await import('./MarkdownPreview')).MarkdownPreview);
 
 /** Shows the live text of a note that is open in an editor. */
 export function NotePreview({ noteId }: { noteId: string }) {
@@ -21,9 +19,5 @@ export function NotePreview({ noteId }: { noteId: string }) {
     typeInDraft(noteId, setTaskDone(body, lineIndex, done));
     void saveDraft(noteId);
   };
-  return (
-    <Suspense fallback={<Loading />}>
-      <MarkdownPreview body={body} font={font} onTick={tick} />
-    </Suspense>
-  );
+  return <MarkdownPreview body={body} font={font} onTick={tick} />;
 }

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -13,13 +13,17 @@ import { openNote } from '../../navigation/navigationRef';
 import { createNote } from '../../store/notesStore';
 import { space } from '../../theme/metrics';
 
+const FIRST_ROWS = 12;
+
 async function startNote() {
   const noteId = await createNote();
   if (noteId) openNote(noteId);
 }
 
 export function NotesScreen() {
-  const notes = useNoteList();
+  const all = useNoteList();
+  // The list lays out every row before it paints, so it is given one screenful first.
+  const notes = useDeferredValue(all, all.slice(0, FIRST_ROWS));
   const today = useToday();
   const [deleting, setDeleting] = useState<Note>();
   return (
