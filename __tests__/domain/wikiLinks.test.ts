@@ -46,6 +46,19 @@ test('a title that holds # wins over a heading of a shorter title', () => {
   expect(mayLinkTo(linkKeysOf('[[Bugs]]'), 'bug')).toBe(false);
 });
 
+test.each(['Smile :]', '[open', 'Plan [draft]', '[old] plan', 'C:\\'])(
+  'links still lead to a note renamed %j',
+  (title) => {
+    const body = rewriteLinks('[[Pond]] [[Pond|water]] [[Pond#Fish]]', 'Pond', title);
+    const leadsThere = (key) => key === title.toLowerCase() || undefined;
+    expect(findLinks(body).map((link) => resolveLink(link.target, leadsThere))).toEqual([
+      true,
+      true,
+      true,
+    ]);
+  },
+);
+
 test('a long run of brackets holds only the link at its end', () => {
   expect(linkKeysOf(`${'['.repeat(500_000)}Pond]]`)).toEqual(['pond']);
 });

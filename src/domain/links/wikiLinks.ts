@@ -59,12 +59,15 @@ export function rewriteLinks(
   const oldKey = titleKey(oldTitle);
   const newKey = titleKey(newTitle);
   const isKnown = (key: string) => key === oldKey || (key !== newKey && hasTitle(key));
+  // A space keeps a bracket or backslash at the title's edge apart from the link's own marks.
+  const readsBack = linkAt(`[[${newTitle}]]`, 0)?.target === newTitle && !newTitle.endsWith('\\');
+  const written = readsBack ? newTitle : ` ${newTitle} `;
   let rewritten = '';
   let copied = 0;
   for (const { target, targetStart } of findLinks(body)) {
     const named = titlesNamedBy(target).find((title) => isKnown(titleKey(title)));
     if (named === undefined || titleKey(named) !== oldKey) continue;
-    rewritten += body.slice(copied, targetStart) + newTitle;
+    rewritten += body.slice(copied, targetStart) + written;
     copied = targetStart + named.length;
   }
   return rewritten + body.slice(copied);
