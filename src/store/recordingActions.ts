@@ -13,13 +13,13 @@ export type RecorderState =
 const steps = new PQueue({ concurrency: 1 });
 
 /** Puts finished recordings in their notes, those that a closed window or a failed save left too. */
-async function moveIntoNotes(message: string): Promise<void> {
+async function moveIntoNotes(message: string | null): Promise<void> {
   try {
     await workspace.ready;
     for (const { forget, ...recording } of await microphone.recordings()) {
       await addAttachment(workspace, { ...recording, kind: 'audio' });
       await forget();
-      showMessage(message);
+      if (message) showMessage(message);
     }
   } catch (error) {
     if (!workspace.status.loaded) return;
@@ -33,12 +33,18 @@ async function moveIntoNotes(message: string): Promise<void> {
 export const saveRecordings = () =>
   steps.add(() => moveIntoNotes('An earlier recording was saved to its note'));
 
-/** Starts recording and returns how to stop. However it ends, what was recorded goes in the note. */
-export function record(noteId: string, onState: (state: RecorderState) => void): () => void {
+/**
+ * Starts recording and returns how to stop, `quietly` if the user will see it arrive in the note.
+ * However it ends, what was recorded is kept.
+ */
+export function record(
+  noteId: string,
+  onState: (state: RecorderState) => void,
+): (quietly: boolean) => void {
   let stopMicrophone: (() => Promise<void>) | null = null;
   let limit: ReturnType<typeof setTimeout> | undefined;
 
-  const end = (message = 'Recording saved') =>
+  const end = (message: string | null = 'Recording saved') =>
     void steps.add(async () => {
       const stop = stopMicrophone;
       if (!stop) return;
@@ -62,5 +68,5 @@ export function record(noteId: string, onState: (state: RecorderState) => void):
       onState({ phase: 'failed', reason: messageOf(error) });
     }
   });
-  return () => end();
+  return (quietly) => end(quietly ? null : undefined);
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Attachment } from '../../domain/attachments/attachmentSchema';
 import { deleteAttachment, useAttachments } from '../../store/attachmentsStore';
@@ -15,12 +15,16 @@ const NOUNS = { audio: 'recording', drawing: 'drawing' };
 export function AttachmentStrip({ noteId }: { noteId: string }) {
   const attachments = useAttachments(noteId);
   const [doomed, setDoomed] = useState<Attachment | null>(null);
+  const strip = useRef<ScrollView>(null);
   if (attachments.length === 0) return null;
 
   return (
     <>
       <ScrollView
+        ref={strip}
         horizontal
+        // Keeps the newest in view.
+        onContentSizeChange={() => strip.current?.scrollToEnd({ animated: false })}
         keyboardShouldPersistTaps="handled"
         style={styles.strip}
         contentContainerStyle={styles.row}

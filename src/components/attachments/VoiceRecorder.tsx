@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useScreenActive } from '../../hooks/useScreenActive';
@@ -17,9 +17,11 @@ export function VoiceRecorder({ noteId, onClose }: { noteId: string; onClose: ()
   const colours = useColours();
   const [state, setState] = useState<RecorderState>({ phase: 'starting' });
   const [attempt, setAttempt] = useState(0);
+  const stop = useRef<(quietly: boolean) => void>(null);
   useEffect(() => {
     stopPlaying();
-    return record(noteId, setState);
+    const end = (stop.current = record(noteId, setState));
+    return () => end(false);
   }, [noteId, attempt]);
 
   // Under another screen, it would go on recording unseen.
@@ -65,7 +67,7 @@ export function VoiceRecorder({ noteId, onClose }: { noteId: string; onClose: ()
           icon="stop"
           kind="filled"
           disabled={!isRecording}
-          onPress={onClose}
+          onPress={() => stop.current?.(true)}
         />
       }
     >
