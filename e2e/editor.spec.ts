@@ -68,8 +68,12 @@ test('a taken title and an oversized paste are refused in place, and nothing is 
   await noteTitle(page).press('Enter');
   await expect(page.getByRole('alert').getByText('already called “LAKE”')).toBeVisible();
 
-  const huge = 'word '.repeat(450_000);
-  await noteBody(page).fill(huge);
+  const huge = `${'word '.repeat(200)}\n`.repeat(2200);
+  // Playwright's own way of filling takes many seconds over this much text.
+  await noteBody(page).evaluate((area: HTMLTextAreaElement, text) => {
+    area.value = text;
+    area.dispatchEvent(new InputEvent('input', { bubbles: true }));
+  }, huge);
   await expect(page.getByRole('alert').getByText('up to 2 MB')).toBeVisible();
   expect((await noteBody(page).inputValue()).length).toBe(huge.length);
   expect(app.folder.read('Pond.md')).toBe('Carp');

@@ -2,6 +2,7 @@ import {
   useEffect,
   useEffectEvent,
   useImperativeHandle,
+  useLayoutEffect,
   useMemo,
   useRef,
   useState,
@@ -60,7 +61,7 @@ function OpenField({ noteId, label, fill, place, ref, body }: Props & { body: st
     const inPart = (offset: number) => Math.min(offset, part.end) - part.start;
     input.current?.focus({ start: inPart(start), end: inPart(end) });
   });
-  useEffect(() => goal.span && reach(goal.span), [goal]);
+  useLayoutEffect(() => goal.span && reach(goal.span), [goal]);
   useImperativeHandle(ref, () => input.current!);
 
   const showPart = (next: Span) => {

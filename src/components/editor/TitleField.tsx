@@ -1,8 +1,9 @@
 import { useId } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextStyle } from 'react-native';
 import type { Note } from '../../domain/notes/note';
 import { isUntitled } from '../../domain/notes/noteList';
 import { useNoteFont } from '../../hooks/useFont';
+import { useDraft } from '../../store/draftsStore';
 import { CONTENT_WIDTH, space, TOUCH_TARGET } from '../../theme/metrics';
 import { useColours } from '../../theme/useColours';
 import { FieldError } from '../FieldError';
@@ -15,10 +16,15 @@ export function TitleField({ note, onSubmit }: { note: Note; onSubmit: () => voi
   const { typed, error, type, commit } = useTitleDraft(note.id);
   // A numbered title is only a stand-in, so typing starts from nothing.
   const untitled = isUntitled(note);
+  // It appears with the body, which could otherwise take the focus in the middle of a word.
+  const isOpen = useDraft(note.id) !== undefined;
+  if (!isOpen) return null;
 
   return (
     <View style={styles.field}>
       <TextInput
+        multiline
+        {...(Platform.OS === 'web' && { rows: 1, blurOnSubmit: true })}
         testID="note-title"
         aria-label="Title"
         aria-invalid={Boolean(error)}
@@ -30,7 +36,7 @@ export function TitleField({ note, onSubmit }: { note: Note; onSubmit: () => voi
         autoFocus={untitled && note.excerpt === ''}
         returnKeyType="next"
         submitBehavior="submit"
-        onChangeText={type}
+        onChangeText={(text) => type(text.replace(/[\r\n]+/g, ' '))}
         onBlur={commit}
         onSubmitEditing={() => {
           void commit();
@@ -38,6 +44,7 @@ export function TitleField({ note, onSubmit }: { note: Note; onSubmit: () => voi
         }}
         style={[
           styles.title,
+          growsWithText,
           font.bold,
           { fontSize: font.fontSize + 10, color: colours.onSurface },
         ]}
@@ -47,6 +54,8 @@ export function TitleField({ note, onSubmit }: { note: Note; onSubmit: () => voi
   );
 }
 
+const growsWithText = Platform.OS === 'web' && ({ fieldSizing: 'content' } as TextStyle);
+
 const styles = StyleSheet.create({
   field: {
     width: '100%',
@@ -55,5 +64,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingTop: space.md,
   },
-  title: { minHeight: TOUCH_TARGET, padding: 0, outlineWidth: 0, outlineStyle: 'solid' },
+  title: {
+    minHeight: TOUCH_TARGET,
+    maxHeight: 108,
+    paddingHorizontal: 0,
+    paddingVertical: 6,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
 });
