@@ -2,8 +2,9 @@ import envPaths from 'env-paths';
 import { randomBytes } from 'node:crypto';
 import { mkdirSync, readFileSync, rmSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { codeOf } from './systemError';
+import { Refusal } from '../src/domain/refusal';
 import { writeDurably } from './folder/writeDurably';
+import { causeOf, codeOf } from './systemError';
 
 /** The program's own small files. XDG_DATA_HOME, HOME or LOCALAPPDATA decides where. */
 export const appDataPath = (name: string) =>
@@ -20,8 +21,12 @@ export function recall(name: string): string | null {
 
 export async function remember(name: string, value: string, beforeCommit?: () => void) {
   const path = appDataPath(name);
-  mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
-  await writeDurably(path, Buffer.from(value), { mode: 0o600, beforeCommit });
+  try {
+    mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
+    await writeDurably(path, Buffer.from(value), { mode: 0o600, beforeCommit });
+  } catch (error) {
+    throw new Refusal(`Cannot keep settings in ${appDataPath('')}: ${causeOf(error)}.`);
+  }
 }
 
 export function forget(name: string) {
