@@ -87,7 +87,6 @@ test('folders that take turns on one port never mix, however many there are', as
   for (const name of names) folderFor(name).write({ [`${name}.md`]: `- [ ] Plant ${name}` });
 
   for (const name of [...names, 'Ash']) {
-    // The last folder's page stays open while the next is served.
     await app.program.stop();
     app.program.folder = folderFor(name);
     await app.open('/todos');

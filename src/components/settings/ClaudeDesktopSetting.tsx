@@ -4,6 +4,7 @@ import { messageOf } from '../../domain/refusal';
 import { host } from '../../platform/host';
 import { copyText } from '../../platform/share';
 import { showMessage } from '../../store/messages';
+import { useSyncStore } from '../../store/syncStore';
 import { radius, space } from '../../theme/metrics';
 import { useColours } from '../../theme/useColours';
 import { Button } from '../Button';
@@ -13,13 +14,17 @@ import { Section } from '../Section';
 /** The config that lets Claude Desktop read the notes. Phones show nothing. */
 export function ClaudeDesktopSetting() {
   const colours = useColours();
+  // The command names the folder, so it is asked for again when that changes.
+  useSyncStore((store) => store.folder?.label);
   if (!host.mcpCommand) return null;
-  const { mcpCommand } = host;
-  const config = () =>
-    JSON.stringify({ mcpServers: { 'notes-habit-tracker': mcpCommand() } }, null, 2);
+  const config = JSON.stringify(
+    { mcpServers: { 'notes-habit-tracker': host.mcpCommand() } },
+    null,
+    2,
+  );
 
   const copy = () =>
-    copyText(config()).then(
+    copyText(config).then(
       () => showMessage('Config copied'),
       (error) => showMessage(messageOf(error)),
     );
@@ -33,7 +38,7 @@ export function ClaudeDesktopSetting() {
           Claude.
         </Text>
         <Text selectable style={[styles.config, { backgroundColor: colours.surfaceVariant }]}>
-          {config()}
+          {config}
         </Text>
         <Button
           label="Copy config"
