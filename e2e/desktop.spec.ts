@@ -1,32 +1,27 @@
-import type { Page } from '@playwright/test';
 import { renameSync } from 'node:fs';
 import { join } from 'node:path';
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
+import { button, noteBody, openListed } from './support/notes';
 import { NotesFolder } from './support/notesFolder';
-
-async function openNote(page: Page, title: string) {
-  await page.getByText(title, { exact: true }).click();
-  await expect(page.getByTestId('note-title')).toHaveValue(title);
-  return page.getByTestId('note-body');
-}
 
 test('a second window takes over with the unsaved typing, and the first can take it back', async ({
   app,
 }) => {
   app.folder.write({ 'Home.md': 'One' });
   await app.open('/notes');
-  const body = await openNote(app.page, 'Home');
+  await openListed(app.page, 'Home');
+  const body = noteBody(app.page);
   const address = app.page.url();
   const second = await app.page.context().newPage();
   await body.fill('One two');
   await second.goto(address);
 
-  await expect(second.getByTestId('note-body')).toHaveValue('One two');
+  await expect(noteBody(second)).toHaveValue('One two');
   await expect(app.page.getByRole('heading', { name: 'Open in another window' })).toBeVisible();
   await expectAccessible(app.page);
 
-  await second.getByTestId('note-body').fill('One two three');
+  await noteBody(second).fill('One two three');
   await app.page.getByRole('link', { name: 'Use here' }).click();
   await expect(body).toHaveValue('One two three');
   await expect(second.getByRole('link', { name: 'Use here' })).toBeVisible();
@@ -48,7 +43,8 @@ test('when the program stops, the page says so, keeps saving, and catches up lat
   await expect(page.getByText(/desktop program has stopped/).first()).toBeVisible();
 
   // The editor has not been opened before, so its code comes from the browser's cache.
-  await (await openNote(page, 'Home')).fill('- [ ] Typed while stopped');
+  await openListed(page, 'Home');
+  await noteBody(page).fill('- [ ] Typed while stopped');
   await page.getByRole('tab', { name: 'To-dos' }).click();
   await expect(page.getByTestId('task-row')).toContainText('Typed while stopped');
   expect(folder.read('Home.md')).toBe('One');
@@ -96,4 +92,41 @@ test('folders that take turns on one port never mix, however many there are', as
     const notes = folderFor(name).list();
     expect(notes.filter((path) => path.endsWith('.md'))).toEqual([`${name}.md`]);
   }
+});
+
+test('Settings brings the notes to another folder, or opens one separately', async ({ app }) => {
+  const { page, program } = app;
+  const cloud = new NotesFolder(join(program.home, 'cloud'));
+  const work = new NotesFolder(join(program.home, 'work'));
+  app.folder.write({ 'Home.md': '- [ ] Call plumber' });
+  work.write({ 'Plan.md': '- [ ] Send plan' });
+  async function choose(folder: NotesFolder, how: string) {
+    await app.open('/settings');
+    await button(page, 'Choose folder').click();
+    await page.getByRole('dialog').getByRole('textbox').fill(folder.path);
+    await button(page, how).click();
+  }
+
+  await choose(cloud, 'Bring my notes');
+  await expect.poll(() => cloud.read('Home.md')).toContain('- [ ] Call plumber');
+  await expect(page.getByText('"mcpServers"')).toContainText('cloud');
+  expect(app.folder.read('Home.md')).toBe('- [ ] Call plumber');
+
+  await choose(work, 'Open separately');
+  await page.waitForURL('**/today');
+  await page.getByRole('tab', { name: 'To-dos' }).click();
+  await expect(page.getByTestId('task-row')).toHaveText([/Send plan/]);
+  expect(work.read('Home.md')).toBeNull();
+});
+
+test('a reload gets the database, though the last page left its worker busy', async ({ app }) => {
+  const { page } = app;
+  app.folder.write({ 'Home.md': '- [ ] Call plumber' });
+  await app.open('/todos');
+  await expect(page.getByTestId('task-row')).toHaveCount(1);
+
+  const sqlite = page.workers().find((worker) => worker.url().includes('/worker-'))!;
+  await sqlite.evaluate('void setTimeout(() => { for (;;); })');
+  await page.reload();
+  await expect(page.getByTestId('task-row')).toHaveCount(1);
 });

@@ -1,23 +1,24 @@
 // A worker, because only workers may open files the way SQLite does. See `readyStorage`.
 
 interface PoolFile {
-  createSyncAccessHandle(): Promise<{ getSize(): number; close(): void }>;
+  createSyncAccessHandle(): Promise<{ read(into: Uint8Array): number; close(): void }>;
 }
 
-/** expo-sqlite keeps its databases in a pool of six files here, each with a 4 KB header. */
+/** expo-sqlite keeps its databases in a pool of six files here. */
 const POOL = 'expo-sqlite';
-const HEADER_BYTES = 4096;
 /** A new database, its journal and a temporary file. */
-const FREE_FILES = 3;
+const SPARE_FILES = 3;
 const RETRY_MS = 25;
 
-async function sizeOnceFree(file: PoolFile): Promise<number> {
+/** Waits until nobody holds the file. One that is in use starts with the path that it stands for. */
+async function isSpare(file: PoolFile): Promise<boolean> {
   for (;;) {
     try {
       const access = await file.createSyncAccessHandle();
-      const size = access.getSize();
+      const start = new Uint8Array(1);
+      access.read(start);
       access.close();
-      return size;
+      return start[0] === 0;
     } catch (error) {
       if ((error as DOMException).name !== 'NoModificationAllowedError') throw error;
       await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
@@ -27,12 +28,12 @@ async function sizeOnceFree(file: PoolFile): Promise<number> {
 
 async function ready() {
   const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle(POOL);
-  const sizes: Promise<number>[] = [];
+  const answers: Promise<boolean>[] = [];
   for await (const [, file] of pool as unknown as AsyncIterable<[string, PoolFile]>) {
-    sizes.push(sizeOnceFree(file));
+    answers.push(isSpare(file));
   }
-  const free = (await Promise.all(sizes)).filter((size) => size <= HEADER_BYTES).length;
-  for (let count = free; count < FREE_FILES; count++) {
+  const spare = (await Promise.all(answers)).filter(Boolean).length;
+  for (let count = spare; count < SPARE_FILES; count++) {
     await pool.getFileHandle(crypto.randomUUID(), { create: true });
   }
 }
