@@ -5,6 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { ErrorFallback } from './src/components/ErrorFallback';
 import { GestureHandlerRootView, KeyboardProvider } from './src/components/input';
 import { MessageHost } from './src/components/overlay/MessageHost';
+import { useSystemIntegration } from './src/hooks/useSystemIntegration';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { startPro } from './src/store/proStore';
 import { startSync } from './src/store/syncStore';
@@ -14,6 +15,7 @@ void startPro();
 
 export function App() {
   useEffect(() => void startSync(), []);
+  useSystemIntegration();
   return (
     <GestureHandlerRootView style={styles.fill}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -14,6 +14,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-widgets', () => require('./standIns/widgets'));
+jest.mock('expo-file-system', () => require('./standIns/fileSystem'));
 jest.mock('expo-sqlite', () => ({
   openDatabaseAsync: require('./sqlJsDatabase').openSqlJsDatabase,
 }));

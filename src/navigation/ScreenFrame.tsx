@@ -28,7 +28,8 @@ export function ScreenFrame({ landmark = true, children }: Props) {
 
   return (
     <View
-      role={active && landmark ? 'main' : undefined}
+      // Never changed: on the web a role picks the tag, and a new tag would remount the screen.
+      role={landmark ? 'main' : undefined}
       style={[styles.frame, { backgroundColor }, !active && covered]}
     >
       <ScreenActiveContext value={active}>
