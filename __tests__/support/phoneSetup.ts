@@ -23,3 +23,12 @@ jest.mock('expo-sqlite', () => ({
 // Views have had this since React Native 0.82, but its Jest stand-ins lack it.
 require('@react-native/jest-preset/jest/MockNativeMethods').default.getBoundingClientRect = () =>
   null;
+
+// The preset's TextInput lacks this method of the real one.
+require('react-native').TextInput.prototype.setSelection = () => {};
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
