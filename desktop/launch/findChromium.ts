@@ -24,8 +24,8 @@ function usualPlaces(): string[] {
       MAC_APPS.map((name) => join(root, `${name}.app`, 'Contents', 'MacOS', name)),
     );
   }
-  const { PROGRAMFILES, 'PROGRAMFILES(X86)': PROGRAMFILES_X86, LOCALAPPDATA } = process.env;
-  return [PROGRAMFILES, PROGRAMFILES_X86, LOCALAPPDATA].flatMap((root) =>
+  const { env } = process;
+  return [env.PROGRAMFILES, env['PROGRAMFILES(X86)'], env.LOCALAPPDATA].flatMap((root) =>
     root ? WINDOWS_APPS.map((path) => join(root, path)) : [],
   );
 }
