@@ -9,7 +9,8 @@ test('the config in Settings reads the board that the app made, with the app clo
   folder.write({ 'Home.md': '- [ ] Call plumber\n- [ ] Trim hedge\n' });
   await app.open('/todos');
   await page.getByTestId('task-row').getByText('Trim hedge').click();
-  await page.getByText('Doing', { exact: true }).click();
+  await page.getByLabel('Stage: To do').click();
+  await page.getByRole('menu').getByLabel('Doing').click();
   const files = () => folder.list().filter((path) => path.endsWith('.jsonl'));
   await expect
     .poll(() =>
