@@ -52,9 +52,6 @@ function splitFrontMatter(text: string): { frontMatter: string; body: string } {
 /** Throws a Refusal that names the cause when the bytes are not a note. */
 export function readNoteFile(bytes: Uint8Array): NoteFile {
   let text = toText(bytes);
-  if (text.includes('\0')) {
-    throw new Refusal('It holds NUL characters, so it is not plain UTF-8 text.');
-  }
   const frame: Frame = {};
   if (text.startsWith(BOM)) {
     frame.bom = true;
@@ -72,7 +69,12 @@ export function readNoteFile(bytes: Uint8Array): NoteFile {
   const { header, rest } = takeHeader(frontMatter);
   if (rest !== FENCE) frame.frontMatter = rest;
   const hash = fingerprint(body);
-  return { header, body, hash, whole: header?.hash === hash, frame };
+  const whole = header?.hash === hash;
+  // UTF-16, or a download's unfilled space, unless the app itself saved them from a paste.
+  if (!whole && text.includes('\0')) {
+    throw new Refusal('It holds NUL characters, so it is not plain UTF-8 text.');
+  }
+  return { header, body, hash, whole, frame };
 }
 
 export type HeaderFields = Omit<Header, 'length' | 'hash'>;
