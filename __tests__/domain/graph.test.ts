@@ -1,3 +1,4 @@
+import '../support/d3Builds';
 import { cameraFitting, panned, project, zoomed } from '../../src/domain/graph/camera';
 import { layOut } from '../../src/domain/graph/layOut';
 import { buildGraph } from '../../src/domain/graph/noteGraph';

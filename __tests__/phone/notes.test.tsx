@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import '../support/d3Builds';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { TextInput } from 'react-native';
 import { navigate, openNote } from '../../src/navigation/navigationRef';
@@ -6,7 +7,7 @@ import { createNote, readBody } from '../../src/store/notesStore';
 import { workspace } from '../../src/store/session';
 import { transact } from '../../src/workspace/transact';
 import { addVersion } from '../../src/workspace/versions';
-import { press, renderApp, settle } from '../support/renderApp';
+import { press, renderApp } from '../support/renderApp';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -75,7 +76,7 @@ test('search opens a note, which exports once Pro is bought and shows in the gra
 
   await press('button', 'Export');
   await press('button', 'Buy lifetime');
-  await settle();
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   expect(shareAsync).toHaveBeenCalledWith(
     expect.stringMatching(/Rocks\.md$/),
     expect.objectContaining({ mimeType: 'text/markdown' }),
