@@ -14,6 +14,7 @@ function readHabits() {
   };
 }
 
+/** A screen walks `checks`; the widgets ask for a few days by key. */
 const readChecks = () => ({
   checks: checksByHabit(workspace.records.check),
   hasCheck: (key: string) => workspace.records.check.get(key) === true,
