@@ -1,6 +1,8 @@
 import '../support/d3Builds';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
+import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
 import { TextInput } from 'react-native';
 import { navigate, openNote } from '../../src/navigation/navigationRef';
 import { createNote, readBody } from '../../src/store/notesStore';
@@ -81,6 +83,8 @@ test('search opens a note, which exports once Pro is bought and shows in the gra
     expect.stringMatching(/Rocks\.md$/),
     expect.objectContaining({ mimeType: 'text/markdown' }),
   );
+  const [uri] = shareAsync.mock.calls[0];
+  expect(readFileSync(fileURLToPath(uri), 'utf8')).toContain('Quartz from the [[Hills]]');
 
   act(() => navigate('Graph'));
   fireEvent(await screen.findByTestId('graph-view'), 'layout', {

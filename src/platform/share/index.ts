@@ -13,10 +13,9 @@ const APPLE_TYPES = {
 export async function shareFile({ name, text, mimeType }: TextFile): Promise<void> {
   // The receiving app may read the file after the sheet closes, so it stays until the next share.
   const folder = new Directory(Paths.cache, 'shared');
-  if (folder.exists) folder.delete();
-  folder.create();
+  folder.create({ idempotent: true });
+  for (const earlier of folder.list()) earlier.delete();
   const file = new File(folder, name);
-  file.create();
   file.write(text);
   await shareAsync(file.uri, { mimeType, UTI: APPLE_TYPES[mimeType], dialogTitle: name });
 }
