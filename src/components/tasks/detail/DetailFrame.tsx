@@ -54,12 +54,12 @@ function SidePanel({ footer, onClose, children }: Props) {
 }
 
 export function DetailFrame(props: Props) {
-  if (useLayout() === 'desktop') return <SidePanel {...props} />;
+  if (useLayout() !== 'phone') return <SidePanel {...props} />;
   return <Sheet title={TITLE} testID="task-detail" {...props} />;
 }
 
 const styles = StyleSheet.create({
-  panel: { width: 380, borderLeftWidth: 1 },
+  panel: { width: 380, maxWidth: '48%', borderLeftWidth: 1 },
   header: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: 20 },
   title: { flex: 1 },
   body: { paddingHorizontal: 20, paddingTop: space.xs, paddingBottom: 20, gap: space.lg },

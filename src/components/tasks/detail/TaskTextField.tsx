@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { AppState, StyleSheet, View } from 'react-native';
+import { AppState, Platform, StyleSheet, View, type TextStyle } from 'react-native';
 import type { Task } from '../../../domain/tasks/task';
 import { setTaskText } from '../../../store/boardActions';
 import { space } from '../../../theme/metrics';
@@ -39,6 +39,7 @@ export function TaskTextField({ task }: { task: Task }) {
           returnKeyType="done"
           value={typed ?? task.text}
           error={error}
+          style={[styles.input, grows]}
           onChangeText={type}
           onSubmitEditing={() => void flush()}
           onBlur={() => void finish()}
@@ -49,7 +50,11 @@ export function TaskTextField({ task }: { task: Task }) {
   );
 }
 
+// A phone's field grows with its text by itself.
+const grows = Platform.OS === 'web' && ({ fieldSizing: 'content' } as TextStyle);
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', marginLeft: -space.md },
+  input: { minHeight: 48, maxHeight: 240 },
   field: { flex: 1, gap: space.sm },
 });

@@ -1,0 +1,46 @@
+import { expectAccessible } from './support/axe';
+import { expect, PHONE, test } from './support/fixtures';
+
+const PROMPT = `Task: Plan picnic
+
+Context:
+by the lake
+- [ ] Bake rolls
+Source note: June
+
+Instructions: Draft a list`;
+
+test.use({ ...PHONE, permissions: ['clipboard-read', 'clipboard-write'] });
+
+test('a purchase unlocks the hand-off, which carries the task and its lines', async ({
+  app,
+  page,
+}) => {
+  const press = (name: string) => page.getByRole('button', { name, exact: true }).click();
+  app.folder.write({ 'June.md': '- [ ] Plan picnic\n  by the lake\n  - [ ] Bake rolls\nLater' });
+  await app.open('/todos');
+  await press('Plan picnic');
+  await press('Hand off');
+  await press('Buy lifetime');
+
+  const sheet = page.getByTestId('hand-off');
+  await sheet.getByRole('radio', { name: 'Gemini' }).click();
+  await sheet.getByLabel('Instructions').click();
+  await page.keyboard.type('Draft a list');
+  await expect.poll(() => page.getByTestId('hand-off-preview').textContent()).toBe(PROMPT);
+  await expectAccessible(page);
+
+  await page.keyboard.press('Escape');
+  await expect(sheet).toBeHidden();
+  await press('Hand off');
+  await expect(sheet.getByLabel('Instructions')).toHaveValue('Draft a list');
+
+  await page.context().setOffline(true);
+  await press('Send');
+  await expect(sheet.getByText('Sending needs a connection.')).toBeVisible();
+  await page.context().setOffline(false);
+  await press('Send');
+  await expect(sheet.getByText('Paste it into Gemini.')).toBeVisible();
+  const copied = await page.evaluate(() => navigator.clipboard.readText());
+  expect(copied.replaceAll('\r', '')).toBe(PROMPT);
+});

@@ -1,0 +1,98 @@
+import type { Page } from '@playwright/test';
+import { expectAccessible } from './support/axe';
+import { DESKTOP, expect, PHONE, test } from './support/fixtures';
+import { dayFromNow } from './support/sampleNotes';
+
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+
+for (const [size, device] of Object.entries({ phone: PHONE, desktop: DESKTOP })) {
+  test.describe(size, () => {
+    test.use(device);
+
+    test('a checkbox line shows under Tomorrow, linked to its note', async ({ app, page }) => {
+      await app.open('/notes');
+      await button(page, 'New note').first().click();
+      await page.getByTestId('note-title').fill('Home');
+      const line = `- [ ] Call plumber @${dayFromNow(1)}`;
+      await page.getByTestId('note-body').click();
+      await page.keyboard.type(line);
+      await button(page, 'Back').click();
+      await page.getByRole('tab', { name: 'To-dos' }).click();
+
+      await expect(button(page, 'Tomorrow, 1')).toBeVisible();
+      const row = page.getByTestId('task-row').filter({ visible: true });
+      await expect(row).toHaveText(/^Call plumberTomorrowHome$/);
+      await row.getByRole('link', { name: 'Home' }).click();
+      await expect(page.getByTestId('note-body').filter({ visible: true })).toHaveValue(line);
+    });
+
+    test('task detail edits a task, and closing it loses no typing', async ({ app, page }) => {
+      app.folder.write({
+        'Hall.md': '* [ ] Paint hal\n  see [[Colours]]\n  - [ ] Tape edges\nEnd',
+      });
+      const inFile = (text: string) =>
+        expect.poll(() => app.folder.read('Hall.md')).toContain(text);
+      await app.open('/todos');
+      await button(page, 'Paint hal').click();
+      const detail = page.getByTestId('task-detail');
+
+      await detail.getByRole('checkbox', { name: 'Tape edges' }).click();
+      await detail.getByLabel('Add a sub-task').fill('Buy primer');
+      await page.keyboard.press('Enter');
+      await expect(detail.getByRole('checkbox', { name: 'Buy primer' })).toBeVisible();
+      await expect(detail.getByLabel('Add a sub-task')).toBeFocused();
+      await expectAccessible(page);
+
+      await button(page, 'Stage: To do').click();
+      await page.getByRole('menuitemradio', { name: 'Doing' }).click();
+      await button(page, 'Due date: No date').click();
+      await page.getByRole('menuitem', { name: 'Pick' }).click();
+      await page.getByLabel('Date', { exact: true }).fill('2031-05-06');
+      await expectAccessible(page);
+      await button(page, 'Set date').click();
+      await inFile('* [ ] Paint hal @2031-05-06\n');
+
+      await detail.getByLabel('Task text').fill('');
+      await page.keyboard.press('Enter');
+      await expect(detail.getByText('A task needs some text.')).toBeVisible();
+      await detail.getByLabel('Add a sub-task').fill('Wash brushes');
+      await detail.getByLabel('Task text').fill('Redecorate upstairs');
+      await page.keyboard.press('Escape');
+      await expect(detail).toBeHidden();
+      await inFile(
+        '* [ ] Redecorate upstairs @2031-05-06\n  see [[Colours]]\n  - [x] Tape edges\n' +
+          '  - [ ] Buy primer\n  - [ ] Wash brushes\nEnd',
+      );
+
+      await button(page, /^Redecorate upstairs/).click();
+      await expect(button(page, 'Stage: Doing')).toBeVisible();
+      await detail.getByRole('link', { name: 'Colours' }).click();
+      await button(page, 'Create note').click();
+      await expect(page.getByTestId('note-title')).toHaveValue('Colours');
+    });
+  });
+}
+
+test('a ticked row moves to Done, and the chosen view is remembered', async ({ app, page }) => {
+  await app.open('/todos');
+  await expect(page.getByText('No tasks yet.')).toBeVisible();
+  app.folder.write({ 'Shed.md': `- [ ] Oil gate @${dayFromNow(-2)}\n- [ ] Sort screws` });
+  await expect(page.getByTestId('task-row').first()).toContainText('2 days overdue');
+  await expectAccessible(page);
+
+  await page.getByRole('checkbox', { name: 'Oil gate' }).click();
+  await expect(page.getByTestId('task-row')).toHaveText([/Sort screws/]);
+  await button(page, 'Done, 1').click();
+  await expect(page.getByRole('checkbox', { name: 'Oil gate' })).toBeChecked();
+  await expect.poll(() => app.folder.read('Shed.md')).toContain('- [x] Oil gate');
+
+  await page.getByRole('tab', { name: 'Board' }).click();
+  await expect(page).toHaveURL(/\/todos\/board$/);
+  await app.restart('/todos');
+  await expect(page.getByTestId('board-column')).toHaveCount(3);
+  await page.getByRole('tab', { name: 'List' }).click();
+  await expect(page).toHaveURL(/\/todos$/);
+  await app.restart();
+  await expect(button(page, 'No date, 1')).toBeVisible();
+});
