@@ -45,8 +45,8 @@ test('the front matter is YAML to other programs, and is read again once they re
   });
 });
 
-test('a file that was converted to CRLF is still whole', () => {
-  const converted = `\ufeff${written('one\ntwo\n').replaceAll('\n', '\r\n')}`;
+test.each(['\r\n', '\r'])('a file whose line ends became %j is still whole', (lineEnd) => {
+  const converted = `\ufeff${written('one\ntwo\n').replaceAll('\n', lineEnd)}`;
   expect(read(converted)).toMatchObject({ body: 'one\ntwo\n', whole: true });
 });
 

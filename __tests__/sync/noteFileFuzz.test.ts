@@ -103,7 +103,11 @@ holds(
     for (const body of [first.body, typed]) {
       const again = readNoteFile(writeNoteFile(fields, body, first.frame));
       expect(again).toMatchObject({ body, whole: true });
-      expect(again.frame).toEqual(first.frame);
+      const changesLineEnd = first.frame.lineEnd === '\r' && body.includes('\r');
+      expect(again.frame).toEqual({
+        ...first.frame,
+        ...(changesLineEnd && { lineEnd: undefined }),
+      });
       expect(again.header.id).toBe(fields.id);
     }
   },

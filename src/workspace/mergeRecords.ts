@@ -1,4 +1,5 @@
 import { readRecords, writeReceivedRecords } from '../db/repositories/recordRepository';
+import { writeTasks } from '../db/repositories/taskRepository';
 import { noteIdOfCard } from '../domain/board/placement';
 import { beats, newestRecords } from '../domain/records/newest';
 import type { StoredRecord } from '../domain/records/recordSchema';
@@ -21,7 +22,16 @@ function adopt(tx: Transaction, winners: readonly StoredRecord[]): void {
       if (record?.value) putTask(tx, { ...task, card: record.value, cardStamp: record.stamp });
     }
   }
+  // A line that comes back after a cut or a delete must find its card where it now is.
+  const vanished = [...cards].flatMap(([key, { value, stamp }]) => {
+    const entry = ws.vanished.get(key);
+    if (!entry || !value) return [];
+    const task = { ...entry.task, card: value, cardStamp: stamp };
+    journal.set(ws.vanished, key, { ...entry, task });
+    return { task, vanishedAt: entry.at };
+  });
   tx.writes.push((db) => writeReceivedRecords(db, winners));
+  tx.writes.push((db) => writeTasks(db, vanished));
 }
 
 /** Takes in records from the folder, keeping those that beat ours. `also` joins the transaction. */

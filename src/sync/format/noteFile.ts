@@ -10,7 +10,8 @@ import { toBytes, toText } from './text';
 /** What a file has around its body that is not ours, and must survive a write. */
 export interface Frame {
   bom?: true;
-  crlf?: true;
+  /** Given when it is not LF. */
+  lineEnd?: string;
   /** The rest of the front matter, with its closing line. */
   frontMatter?: string;
 }
@@ -58,9 +59,9 @@ export function readNoteFile(bytes: Uint8Array): NoteFile {
     text = text.slice(1);
   }
   // Mixed line ends stay as they are, since they could not be put back.
-  if (text.includes('\r\n') && !/(?:^|[^\r])\n/.test(text)) {
-    frame.crlf = true;
-    text = text.replaceAll('\r\n', '\n');
+  if (text.includes('\r') && !/(?:^|[^\r])\n/.test(text)) {
+    frame.lineEnd = text.includes('\n') ? '\r\n' : '\r';
+    text = text.replaceAll(frame.lineEnd, '\n');
   }
   const { frontMatter, body } = splitFrontMatter(text);
   if (bytes.length > MAX_NOTE_BYTES && toBytes(body).length > MAX_NOTE_BYTES) {
@@ -84,7 +85,9 @@ export function writeNoteFile(fields: HeaderFields, text: string, frame: Frame =
   const body = text.replace(/[\ud800-\udfff]/gu, '\ufffd');
   const line = headerLine({ ...fields, length: body.length, hash: fingerprint(body) });
   const file = FENCE + line + (frame.frontMatter ?? FENCE) + body;
-  return toBytes((frame.bom ? BOM : '') + (frame.crlf ? file.replaceAll('\n', '\r\n') : file));
+  // In a file of CR line ends, a CR in the text itself would read back as a line end.
+  const lineEnd = frame.lineEnd === '\r' && file.includes('\r') ? undefined : frame.lineEnd;
+  return toBytes((frame.bom ? BOM : '') + (lineEnd ? file.replaceAll('\n', lineEnd) : file));
 }
 
 /** True for a file that stops before our header has ended, and so holds no one's writing. */

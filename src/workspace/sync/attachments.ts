@@ -6,10 +6,11 @@ import {
 import type { AttachmentFields } from '../../domain/attachments/attachmentSchema';
 import { Refusal } from '../../domain/refusal';
 import { FolderError, type Folder } from '../../sync/folder';
-import { requireNote } from '../editNotes';
+import { editFields, requireNote } from '../editNotes';
 import { putRecord } from '../records';
 import { transact } from '../transact';
 import { enqueue, type Workspace } from '../workspace';
+import { isUntouched } from './seen';
 
 export type NewAttachment = Pick<AttachmentFields, 'noteId' | 'kind' | 'durationSec'> & {
   /** Without the dot. */
@@ -20,8 +21,9 @@ export type NewAttachment = Pick<AttachmentFields, 'noteId' | 'kind' | 'duration
 /** Resolves to its id. The bytes wait in the database until their file reads back whole. */
 export function addAttachment(ws: Workspace, attachment: NewAttachment): Promise<string> {
   const { noteId, kind, durationSec, extension, bytes } = attachment;
-  return transact(ws, [], (tx) => {
-    requireNote(ws, noteId);
+  return transact(ws, [noteId], (tx) => {
+    // A daily note that nobody has touched has no file, so no other device would show this.
+    if (isUntouched(requireNote(ws, noteId))) editFields(tx, noteId, {});
     if (!/^\w+$/.test(extension)) throw new Refusal(`“${extension}” is not a file type.`);
     const id = ws.makeId();
     const path = `attachments/${id}.${extension}`;

@@ -16,7 +16,7 @@ function fieldsOf(known: KnownNoteFile, read: ReadNote, header: Header | null, o
   const fields: NoteFields = {
     id,
     title: header?.title ?? titleFromPath(known.path),
-    fontFamily: header ? header.font : (ours?.note.fontFamily ?? null),
+    fontFamily: header?.font ?? null,
     dailyDate: dayOfNote(id),
     folder: isTrash(known) ? (ours?.note.folder ?? '') : folderOf(known.path),
     createdAt: header?.created ?? Math.round(modifiedAt),

@@ -5,7 +5,7 @@ import { transact } from '../transact';
 import { bodyOf, type Transaction } from '../transaction';
 import { addVersion } from '../versions';
 import { alignWithFiles } from './alignWithFiles';
-import type { Link } from './link';
+import { readAgain, type Link } from './link';
 import { withFields, type Copy } from './merge';
 import { mergeFile } from './mergeFile';
 import { carryOver } from './movedNotes';
@@ -43,11 +43,15 @@ function mergeAll(link: Link, tx: Transaction, reads: readonly ReadNote[]): void
   // A note whose file now holds another note is written again, or was only the start of that file.
   const heirs = new Map<string, string>();
   for (const { before, file, entry } of reads) {
-    const left = before && link.files.ofNote(before.id).length === 0 && copyOf(before.id);
-    if (!left) continue;
-    const wasItsStart = isOutside(left.note) && file.body.startsWith(left.body);
-    copies.set(left.note.id, wasItsStart ? withFields(left, { presence: 'deleted' }) : left);
     const heirId = knownNoteAt(link, entry.path).note.id;
+    const left = before && before.id !== heirId && copyOf(before.id);
+    if (!left) continue;
+    copies.set(left.note.id, left);
+    const others = link.files.ofNote(left.note.id);
+    for (const other of others) readAgain(link, other);
+    if (others.length > 0) continue;
+    const wasItsStart = isOutside(left.note) && file.body.startsWith(left.body);
+    if (wasItsStart) copies.set(left.note.id, withFields(left, { presence: 'deleted' }));
     if (wasItsStart && file.body === left.body) heirs.set(left.note.id, heirId);
     if (wasItsStart || !isOutside(left.note)) continue;
     addVersion(tx, heirId, left.body);
