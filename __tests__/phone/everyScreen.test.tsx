@@ -3,6 +3,7 @@ import { dayOf } from '../../src/domain/dates/day';
 import { saveHabit } from '../../src/store/habitsStore';
 import { createNote } from '../../src/store/notesStore';
 import { addSavedLink } from '../../src/store/savedLinksStore';
+import '../support/d3Builds';
 import { press, renderApp } from '../support/renderApp';
 
 const sees = async (text) => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();

@@ -32,8 +32,3 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
-
-// The presets do not transform .mjs files, so the graph's layout takes d3's own UMD builds.
-for (const name of ['d3-force', 'd3-dispatch', 'd3-quadtree', 'd3-timer']) {
-  jest.doMock(name, () => require(`../../node_modules/${name}/dist/${name}.js`));
-}

@@ -10,17 +10,21 @@ import { useStatusStore } from '../store/statusStore';
  */
 export function lazyScreen<Props extends object>(load: () => Promise<ComponentType<Props>>) {
   let fetched: { Content: ComponentType<Props> } | undefined;
+  const fetchCode = async () => (fetched ??= { Content: await load() });
 
-  return function LazyScreen(props: Props) {
+  function LazyScreen(props: Props) {
     const [code, setCode] = useState(fetched);
     const { showBoundary } = useErrorBoundary();
     const loaded = useStatusStore((status) => status.loaded);
     const failed = useStatusStore((status) => status.openError !== null);
     useEffect(() => {
-      if (!code) load().then((Content) => setCode((fetched = { Content })), showBoundary);
+      if (!code) fetchCode().then(setCode, showBoundary);
     }, [code, showBoundary]);
 
     if (failed) return <Screen title="Notes Habit Tracker" />;
     return code && loaded ? <code.Content {...props} /> : <Loading />;
-  };
+  }
+  // A failure here is met again, and shown, if the screen is opened.
+  LazyScreen.preload = () => void fetchCode().catch(() => {});
+  return LazyScreen;
 }
