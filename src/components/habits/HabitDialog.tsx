@@ -72,5 +72,5 @@ export function HabitDialog({ habit, onClose }: Props) {
 const styles = StyleSheet.create({
   field: { gap: space.sm },
   days: { flexDirection: 'row', flexWrap: 'wrap', gap: 3 },
-  day: { flexGrow: 1, maxWidth: 88, paddingHorizontal: space.xs },
+  day: { flexGrow: 1, maxWidth: 60, paddingHorizontal: space.xs },
 });
