@@ -1,0 +1,56 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { canOpenURL } from 'expo-linking';
+import { Platform } from 'react-native';
+import { DatePicker } from '../../src/components/tasks/datePicker';
+import { copyText, shareFile } from '../../src/platform/share';
+import { addTask } from '../../src/store/boardActions';
+import { useProStore } from '../../src/store/proStore';
+import { ThemeProvider } from '../../src/theme/ThemeProvider';
+import { press, renderApp } from '../support/renderApp';
+
+jest.mock('../../src/platform/share');
+jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), canOpenURL: jest.fn() }));
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: async () => ({ isConnected: true }),
+  addNetworkStateListener: () => ({ remove() {} }),
+}));
+
+test('Send shares when the assistant is installed, and copies when it is not', async () => {
+  await renderApp();
+  await act(async () => {
+    await addTask({ text: 'Plan picnic' });
+    useProStore.setState({ isPro: true });
+  });
+  await press('tab', 'To-dos');
+  await press('button', 'Plan picnic');
+  await press('button', 'Hand off');
+  await press('radio', 'ChatGPT');
+  const text = expect.stringMatching(/^Task: Plan picnic\n/);
+
+  canOpenURL.mockImplementation(async (url) => url === 'chatgpt://');
+  await press('button', 'Send');
+  expect(shareFile).toHaveBeenCalledWith(expect.objectContaining({ text }));
+  expect(copyText).not.toHaveBeenCalled();
+
+  await press('radio', 'Claude');
+  await press('button', 'Send');
+  expect(copyText).toHaveBeenCalledWith(text);
+  expect(shareFile).toHaveBeenCalledTimes(1);
+  expect(screen.queryByRole('button', { name: 'Run in terminal' })).toBeNull();
+});
+
+test('the system date picker gives the local day', async () => {
+  const lateEvening = new Date(2027, 4, 6, 23, 30);
+  const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
+  jest.spyOn(DateTimePickerAndroid, 'dismiss').mockImplementation(async () => true);
+  const onFinish = jest.fn();
+  render(<DatePicker day="2027-01-06" onFinish={onFinish} />, { wrapper: ThemeProvider });
+  if (Platform.OS === 'android') open.mock.lastCall[0].onValueChange({}, lateEvening);
+  else {
+    const calendar = screen.UNSAFE_getByProps({ display: 'inline' });
+    fireEvent(calendar, 'valueChange', {}, lateEvening);
+    await press('button', 'Set date');
+  }
+  expect(onFinish.mock.calls).toEqual([['2027-05-06']]);
+});

@@ -1,0 +1,34 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { dayOf, shiftDay } from '../../src/domain/dates/day';
+import { moveCards } from '../../src/store/boardActions';
+import { press, renderApp, settle } from '../support/renderApp';
+
+test('a checkbox line becomes a task, and its card outlives its stage', async () => {
+  const { workspace } = await renderApp();
+  const line = `- [ ] Call plumber @${shiftDay(dayOf(Date.now()), 1)}`;
+  await press('tab', 'Notes');
+  await press('button', 'New note');
+  fireEvent.changeText(await screen.findByTestId('note-body'), line);
+  await press('button', 'Back');
+
+  await press('tab', 'To-dos');
+  await screen.findByRole('button', { name: 'Tomorrow, 1' });
+  expect(screen.getByTestId('task-row')).toHaveTextContent(/Call plumberTomorrow/);
+  await press('link', /Untitled/);
+  expect(await screen.findByTestId('note-body')).toHaveDisplayValue(line);
+  await press('button', 'Back');
+
+  await act(() => moveCards([...workspace.tasks.keys()], { stageId: 'doing' }));
+  await press('tab', 'Board');
+  const column = (index) => within(screen.getAllByTestId('board-column')[index]);
+  await settle();
+  expect(await column(1).findByText('Call plumber')).toBeOnTheScreen();
+  await press('button', 'Edit stages');
+  await press('button', /^Edit Doing/);
+  await press('button', 'Delete stage');
+  await screen.findByText(/1 card will move to the bottom of “To do”/);
+  await press('button', 'Delete');
+  await press('button', 'Close');
+  expect(screen.getAllByTestId('board-column')).toHaveLength(2);
+  expect(await column(0).findByText('Call plumber')).toBeOnTheScreen();
+});
