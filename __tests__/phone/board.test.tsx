@@ -8,7 +8,11 @@ import { openTab } from '../../src/navigation/navigationRef';
 import { createNote, readBody } from '../../src/store/notesStore';
 import { press, renderApp, settle } from '../support/renderApp';
 
-jest.mock('expo-haptics');
+jest.mock('expo-haptics', () => ({
+  ImpactFeedbackStyle: {},
+  impactAsync: jest.fn(async () => {}),
+  selectionAsync: async () => {},
+}));
 // The mock runs callbacks later, when the gesture's other events have already been sent.
 jest.mock('react-native-worklets', () => ({
   ...require('react-native-worklets/src/mock'),
@@ -29,7 +33,6 @@ async function openBoard(body) {
   jest.spyOn(View.prototype, 'getBoundingClientRect').mockImplementation(function () {
     return frameOf(this);
   });
-  impactAsync.mockClear().mockResolvedValue();
   await renderApp();
   const noteId = await act(() => createNote({ body }));
   act(() => openTab('Todos', { mode: 'board' }));
