@@ -10,6 +10,10 @@ import { RootNavigator } from './src/navigation/RootNavigator';
 import { startPro } from './src/store/proStore';
 import { startSync } from './src/store/syncStore';
 import { ThemeProvider } from './src/theme/ThemeProvider';
+// On the web a module runs when it is first used, and these have to be listening before that.
+import './src/components/board/motion';
+import './src/platform/announce';
+import './src/store/boardStore';
 
 void startPro();
 

@@ -23,7 +23,7 @@ jest.mock('react-native-worklets', () => ({
 function frameOf(view) {
   const stages = [...zones.columns.keys()];
   const column = stages.findIndex((id) => zones.columns.get(id) === view);
-  const list = stages.findIndex((id) => zones.lists.get(id)?.view === view);
+  const list = stages.findIndex((id) => zones.lists.get(id)?.view.current === view);
   if (column >= 0) return { x: column * 250, y: 100, width: 240, height: 700 };
   if (list >= 0) return { x: list * 250, y: 150, width: 240, height: 650 };
   return { x: 0, y: 100, width: 750, height: 700 };

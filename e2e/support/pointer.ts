@@ -3,8 +3,6 @@ import { pointIn, type Point } from './board';
 
 export type PointerKind = 'mouse' | 'touch' | 'pen';
 
-const STEPS = 6;
-
 /** A mouse, finger or pen that sends real input events through the browser. */
 export async function pointerOf(page: Page, kind: PointerKind) {
   const session = await page.context().newCDPSession(page);
@@ -28,10 +26,10 @@ export async function pointerOf(page: Page, kind: PointerKind) {
   }
 
   const pointer = {
-    async moveTo(to: Point) {
+    async moveTo(to: Point, steps = 6) {
       const from = at;
-      for (let step = 1; step <= STEPS; step++) {
-        const share = step / STEPS;
+      for (let step = 1; step <= steps; step++) {
+        const share = step / steps;
         await send(1, { x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share });
       }
     },

@@ -1,6 +1,7 @@
 import { StyleSheet, Text } from 'react-native';
 import { LANE_MARGIN } from '../../domain/board/laneLayout';
 import { useBoardStore } from '../../store/boardStore';
+import { useSyncStore } from '../../store/syncStore';
 import { radius, space } from '../../theme/metrics';
 import { useColours } from '../../theme/useColours';
 
@@ -9,7 +10,10 @@ export function EmptyBoardHint() {
   const { primaryContainer: backgroundColor, onPrimaryContainer: color } = useColours();
   const empty = useBoardStore(({ live, columns }) => live && columns.every(({ total }) => !total));
   const hiding = useBoardStore(({ hiddenKeys }) => hiddenKeys.length > 0);
-  if (!empty) return null;
+  const reading = useSyncStore(
+    ({ lastSyncedAt, state }) => !lastSyncedAt && state.status === 'syncing',
+  );
+  if (!empty || reading) return null;
   return (
     <Text style={[styles.hint, { backgroundColor, color }]}>
       {'Type “-\u00a0[\u00a0]” and some words in any note to make a task, or press + on a column.'}

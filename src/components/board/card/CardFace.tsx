@@ -1,11 +1,12 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import type { BoardCard } from '../../../domain/board/boardCard';
 import { cardName } from '../../../domain/board/boardWords';
+import { openNote } from '../../../navigation/navigationRef';
 import { space } from '../../../theme/metrics';
 import { useColours } from '../../../theme/useColours';
 import { DueChip } from '../../tasks/DueChip';
 import { TaskText } from '../../tasks/TaskText';
-import { SourceLink } from './SourceLink';
+import { CardFacts, SourceLink } from './cardParts';
 
 interface Props {
   card: BoardCard;
@@ -30,15 +31,20 @@ export function CardFace({ card, tabIndex }: Props) {
         followLinks
         style={styles.beside}
       />
-      <View style={styles.facts}>
+      <CardFacts>
         {task.dueDate && <DueChip dueDate={task.dueDate} done={task.done} />}
         {subTasks > 0 && (
           <Text
             style={[styles.small, styles.progress, muted]}
           >{`${subTasksDone}/${subTasks}`}</Text>
         )}
-        <SourceLink task={task} title={card.noteTitle} tabIndex={tabIndex} />
-      </View>
+        <SourceLink
+          title={card.noteTitle}
+          label={`Open note ${card.noteTitle}`}
+          onPress={() => openNote(task.noteId, { line: task.lineIndex })}
+          tabIndex={tabIndex}
+        />
+      </CardFacts>
     </>
   );
 }
@@ -48,12 +54,4 @@ const styles = StyleSheet.create({
   beside: { marginRight: space.xl },
   small: { fontSize: 12, lineHeight: 20 },
   progress: { fontWeight: '700', fontVariant: ['tabular-nums'] },
-  facts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-start',
-    columnGap: space.sm,
-    rowGap: space.xs,
-    marginTop: 6,
-  },
 });

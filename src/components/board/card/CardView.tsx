@@ -1,20 +1,19 @@
 import { memo, useEffect, useRef } from 'react';
-import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { BoardCard } from '../../../domain/board/boardCard';
 import { cardName, cardWords } from '../../../domain/board/boardWords';
 import type { Stages } from '../../../domain/board/stages';
 import type { Day } from '../../../domain/dates/day';
 import { idsActingWith, setCursor } from '../../../store/boardSelectionStore';
 import { useColours } from '../../../theme/useColours';
-import { IconButton } from '../../IconButton';
 import { Icon } from '../../Icon';
-import { TickBox } from '../../TickBox';
 import { toggleCards } from '../cardCommands';
 import { focusView } from '../focus';
 import { frameOf, type Point } from '../frame';
 import { openPanel } from '../panels';
 import { useReveal } from '../reveal';
 import { CardFace } from './CardFace';
+import { CardMenuButton, CardShell, CardTickBox } from './cardParts';
 import { cardStyles } from './cardStyles';
 import { pressCard } from './pressCard';
 import { readerActions } from './readerActions';
@@ -51,36 +50,21 @@ export const CardView = memo(function CardView(props: Props) {
       at ?? (frame && { x: frame.x + frame.width - 44, y: frame.y, width: 44, height: 40 });
     if (anchor) openPanel({ kind: 'cardMenu', taskId: id, anchor });
   }
-  const onContextMenu = (event: MouseEvent) => {
-    event.preventDefault();
-    openMenu({ x: event.clientX, y: event.clientY });
-  };
-  const lit = selected || open;
-  const paint = {
-    backgroundColor: selected ? colours.primaryContainer : colours.surface,
-    borderColor: lit ? colours.primary : colours.outlineVariant,
-    outlineColor: colours.primary,
-  };
   const name = cardName(text);
 
   return (
-    <Pressable
+    <CardShell
       ref={view}
-      testID="board-card"
-      aria-label={(selected ? 'Selected, ' : '') + cardWords(card, today)}
+      label={(selected ? 'Selected, ' : '') + cardWords(card, today)}
       tabIndex={tabIndex}
-      {...(Platform.OS === 'web'
-        ? { role: 'group', onContextMenu }
-        : { role: 'button', ...readerActions(card, stages, () => openMenu()) })}
+      selected={selected}
+      lit={selected || open}
+      readerActions={() => readerActions(card, stages, () => openMenu())}
       onFocus={() => setCursor(id)}
-      onPress={(event) => pressCard(id, event)}
-      style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
-        cardStyles.card,
-        paint,
-        (pressed || hovered) && !lit && { borderColor: colours.outline },
-      ]}
+      onPress={(keys) => pressCard(id, keys)}
+      onContextMenu={openMenu}
     >
-      <TickBox
+      <CardTickBox
         checked={done}
         label={name}
         tabIndex={tabIndex}
@@ -90,22 +74,20 @@ export const CardView = memo(function CardView(props: Props) {
       <CardFace card={card} tabIndex={tabIndex} />
       {selecting ? (
         // It covers the card's controls, so that a tap anywhere selects.
-        <View style={StyleSheet.absoluteFill}>
+        <View style={[StyleSheet.absoluteFill, styles.cover]}>
           <View style={[cardStyles.right, cardStyles.mark]}>
             <Icon name={selected ? 'check-circle' : 'circle-outline'} colour={colours.primary} />
           </View>
         </View>
       ) : (
-        <IconButton
-          icon="dots-vertical"
-          size={18}
+        <CardMenuButton
           label={`Card menu: ${name}`}
-          aria-haspopup="menu"
           tabIndex={tabIndex}
           onPress={() => openMenu()}
-          style={cardStyles.right}
         />
       )}
-    </Pressable>
+    </CardShell>
   );
 });
+
+const styles = StyleSheet.create({ cover: { zIndex: 2 } });

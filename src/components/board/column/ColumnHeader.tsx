@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { limitWords } from '../../../domain/board/boardWords';
 import { isOverLimit, type Column } from '../../../domain/board/columns';
@@ -16,6 +17,23 @@ interface Props {
   completes: boolean;
   filtering: boolean;
 }
+
+const ColumnButtons = memo(function ColumnButtons({ stage }: Pick<Column, 'stage'>) {
+  return (
+    <>
+      <IconButton
+        icon="plus"
+        label={`Add a task to ${stage.name}`}
+        onPress={() => setAddingTo(stage.id)}
+      />
+      <MenuButton
+        icon="dots-horizontal"
+        label={`Column menu: ${stage.name}`}
+        items={columnMenuItems(stage)}
+      />
+    </>
+  );
+});
 
 export function ColumnHeader({ column, completes, filtering }: Props) {
   const { stage } = column;
@@ -56,16 +74,7 @@ export function ColumnHeader({ column, completes, filtering }: Props) {
           </View>
         )}
       </View>
-      <IconButton
-        icon="plus"
-        label={`Add a task to ${stage.name}`}
-        onPress={() => setAddingTo(stage.id)}
-      />
-      <MenuButton
-        icon="dots-horizontal"
-        label={`Column menu: ${stage.name}`}
-        items={columnMenuItems(column)}
-      />
+      <ColumnButtons stage={stage} />
     </View>
   );
 }

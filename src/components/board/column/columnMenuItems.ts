@@ -1,5 +1,6 @@
-import type { Column } from '../../../domain/board/columns';
+import type { Stage } from '../../../domain/board/stageSchema';
 import { selectCards, startSelecting } from '../../../store/boardSelectionStore';
+import { useBoardStore } from '../../../store/boardStore';
 import { reportFailure } from '../../../store/session';
 import type { StageSettings } from '../../../store/stageActions';
 import type { MenuItem } from '../../ActionMenu';
@@ -11,7 +12,13 @@ export function changeStage(stageId: string, settings: StageSettings): void {
     .catch(reportFailure);
 }
 
-export function columnMenuItems({ stage, cards }: Column): MenuItem[] {
+function selectAll(stageId: string): void {
+  const column = useBoardStore.getState().columns.find(({ stage }) => stage.id === stageId);
+  startSelecting();
+  selectCards(column?.cards.map((card) => card.task.id) ?? []);
+}
+
+export function columnMenuItems(stage: Stage): MenuItem[] {
   const stageId = stage.id;
   return [
     {
@@ -27,11 +34,7 @@ export function columnMenuItems({ stage, cards }: Column): MenuItem[] {
     {
       label: 'Select all',
       icon: 'checkbox-multiple-marked-outline',
-      disabled: cards.length === 0,
-      run: () => {
-        startSelecting();
-        selectCards(cards.map((card) => card.task.id));
-      },
+      run: () => selectAll(stageId),
     },
     {
       section: 'Order',

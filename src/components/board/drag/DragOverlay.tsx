@@ -22,7 +22,7 @@ export function DragOverlay() {
   const lifted = useDragState((state) => state.lifted);
   const hint = useDragState((state) => hintFor(state.target));
   // Over a chip, the card would hide the thing that it is aimed at.
-  const seeThrough = useDragState((state) => state.target?.gap === null);
+  const aside = useDragState((state) => state.target?.gap === null);
   if (!lifted) return null;
 
   const { card, ids, frame } = lifted;
@@ -38,7 +38,7 @@ export function DragOverlay() {
           styles.raised,
           paint,
           !prefersStillness() && styles.tilted,
-          seeThrough && styles.seeThrough,
+          aside && styles.aside,
         ]}
       >
         <View style={[cardStyles.left, cardStyles.mark]}>
@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
   floating: { position: 'absolute', pointerEvents: 'none' },
   raised: { boxShadow: FLOATING_SHADOW },
   tilted: { transform: [{ rotate: '1.5deg' }, { scale: 1.02 }] },
-  seeThrough: { opacity: 0.35 },
+  aside: { transform: [{ translateY: 64 }, { scale: 0.85 }] },
   badge: {
     position: 'absolute',
     bottom: '100%',

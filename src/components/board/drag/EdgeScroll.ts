@@ -37,7 +37,7 @@ export class EdgeScroll {
       else pulls.set(laneScroller, edgePull(pointer.x, row.x, end));
     }
     if (this.movedY && target && target.gap !== null) {
-      const list = frameOf(zones.lists.get(target.stage.id)?.view);
+      const list = frameOf(zones.lists.get(target.stage.id)?.view.current);
       const pull = list ? edgePull(pointer.y, list.y, list.y + list.height) : 0;
       pulls.set(columnScroller(target.stage.id), pull);
     }

@@ -1,18 +1,35 @@
-import type { ViewProps } from 'react-native';
+import type { ReactNode } from 'react';
 import Animated from 'react-native-reanimated';
+import { cardStyles } from '../card/cardStyles';
 import { slideMs } from '../motion';
 
-export interface SlidingProps extends ViewProps {
+export interface SlidingProps {
+  /** Its place in the whole list, from 0, and the list's length. */
+  index: number;
+  count: number;
   /** How far down it is drawn. Null outside a drag, when it is back in place at once. */
   shift: number | null;
+  opacity: number;
+  /** Mounted, but out of the list's flow. */
+  aside: boolean;
+  onHeight: (height: number) => void;
+  children: ReactNode;
 }
 
-/** A row that slides aside for a dragged card. */
-export function Sliding({ shift, style, ...props }: SlidingProps) {
+/** A row of a column, which slides aside for a dragged card. */
+export function Sliding({ shift, opacity, aside, onHeight, children }: SlidingProps) {
   const slide = {
+    opacity,
     transform: [{ translateY: shift ?? 0 }],
     transitionProperty: 'transform',
     transitionDuration: shift === null ? 0 : slideMs(),
   } as const;
-  return <Animated.View {...props} style={[style, slide]} />;
+  return (
+    <Animated.View
+      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
+      style={[cardStyles.row, aside && cardStyles.aside, slide]}
+    >
+      {children}
+    </Animated.View>
+  );
 }

@@ -1,11 +1,43 @@
-import { View, type ViewStyle } from 'react-native';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { slideMs } from '../motion';
 import type { SlidingProps } from './Sliding';
 
-export function Sliding({ shift, style, ...props }: SlidingProps) {
+const listeners = new WeakMap<Element, (height: number) => void>();
+
+// Unlike `onLayout`, this reads no geometry, so it never forces a layout.
+const sizes = new ResizeObserver((entries) => {
+  for (const { target, borderBoxSize } of entries) {
+    listeners.get(target)?.(borderBoxSize[0]?.blockSize ?? 0);
+  }
+});
+
+const ASIDE = { position: 'absolute', top: 0, left: 0, right: 0 } as const;
+
+export function Sliding({ index, count, shift, opacity, aside, onHeight, children }: SlidingProps) {
+  const row = useRef<HTMLLIElement>(null);
+  const report = useEffectEvent(onHeight);
+  useEffect(() => {
+    const element = row.current!;
+    // After the frame, since rows that a new height brings into view cannot be observed within it.
+    listeners.set(element, (height) => setTimeout(() => element.isConnected && report(height)));
+    sizes.observe(element);
+    return () => sizes.unobserve(element);
+  }, []);
+
   const slide = shift !== null && {
+    opacity,
     transform: `translateY(${shift}px)`,
     transition: `transform ${slideMs()}ms ease-out`,
   };
-  return <View {...props} style={[style, slide as ViewStyle]} />;
+  return (
+    <li
+      ref={row}
+      aria-posinset={index + 1}
+      aria-setsize={count}
+      className="card-row"
+      style={{ ...slide, ...(aside && ASIDE) }}
+    >
+      {children}
+    </li>
+  );
 }

@@ -32,7 +32,7 @@ let drag: Drag | null = null;
 /** Picks up the card at `point`, which is relative to a column's list. False if none is there. */
 export function liftCard(stageId: string, point: Point): boolean {
   const list = zones.lists.get(stageId);
-  const [frame, board] = [frameOf(list?.view), frameOf(zones.areas.get('board'))];
+  const [frame, board] = [frameOf(list?.view.current), frameOf(zones.areas.get('board'))];
   if (drag || !list || !frame || !board) return false;
   const scrolled = columnScroller(stageId).position;
   const index = rowAt(list.offsets, point.y + scrolled);

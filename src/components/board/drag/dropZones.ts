@@ -1,3 +1,4 @@
+import type { RefObject } from 'react';
 import type { View } from 'react-native';
 import type { BoardCard } from '../../../domain/board/boardCard';
 import { LANE_GAP } from '../../../domain/board/laneLayout';
@@ -7,7 +8,7 @@ import { frameOf, type Frame, type Point } from '../frame';
 
 export interface ListZone {
   stage: Stage;
-  view: View | null;
+  view: RefObject<View | null>;
   cards: readonly BoardCard[];
   offsets: Offsets;
 }

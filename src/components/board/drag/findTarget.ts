@@ -26,7 +26,7 @@ export function findTarget(
   if (!stage) return null;
 
   const list = zones.lists.get(stage.id);
-  const frame = frameOf(list?.view);
+  const frame = frameOf(list?.view.current);
   if (!list || !frame) return { stage, gap: null };
   if (stage.order === 'due') {
     const arrival = arrivalByDate(lifted.card, stage.id);

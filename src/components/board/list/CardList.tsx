@@ -1,101 +1,22 @@
-import { useLayoutEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, type View, type ViewStyle } from 'react-native';
 import type { Column } from '../../../domain/board/columns';
-import { gapTop, shiftOf, topOf } from '../../../domain/board/rowLayout';
-import { useToday } from '../../../hooks/useToday';
-import { useBoardSelection } from '../../../store/boardSelectionStore';
-import { useTasksStore } from '../../../store/tasksStore';
-import { cardStyles } from '../card/cardStyles';
-import { CardView } from '../card/CardView';
 import { DragSource } from '../drag/DragSource';
-import { DropGap } from '../drag/DropGap';
-import { zones } from '../drag/dropZones';
-import { Sliding } from '../drag/Sliding';
-import { useOpening } from '../drag/useOpening';
-import { usePanels } from '../panels';
-import { useReveal } from '../reveal';
-import { EmptyColumn } from './EmptyColumn';
+import { CardRows } from './CardRows';
 import { columnScroller } from './scrollers';
-import { END_SPACE, useCardWindow } from './useCardWindow';
-import { useScrollToCard } from './useScrollToCard';
 
-/** A column's cards. Only those in or near the view are drawn. */
+/** A column's scrolling list. A scroll or a drag draws only the rows inside it again. */
 export function CardList({ column }: { column: Column }) {
-  const { stage, cards } = column;
-  const scroller = columnScroller(stage.id);
+  const stageId = column.stage.id;
   const view = useRef<View>(null);
-  const { offsets, start, end, measure } = useCardWindow(cards, scroller);
-  const settle = useScrollToCard(cards, offsets, scroller);
-  const opening = useOpening(stage.id);
-  const { selected, selecting, cursor } = useBoardSelection();
-  const focusOn = useReveal((state) => state.focusOn);
-  const detailId = usePanels((state) => state.detailId);
-  const stages = useTasksStore((state) => state.stages);
-  const today = useToday();
-
-  useLayoutEffect(() => {
-    zones.lists.set(stage.id, { stage, view: view.current, cards, offsets });
-    return () => void zones.lists.delete(stage.id);
-  }, [stage, cards, offsets]);
-
-  const from = opening?.from ?? null;
-  // A lifted card's row stays mounted however far it scrolls, because the touch belongs to it.
-  const rows = Array.from({ length: end - start }, (_, at) => start + at);
-  const tabStop = rows.find((index) => cards[index]?.task.id === cursor) ?? start;
-  if (from !== null && from < start) rows.unshift(from);
-  if (from !== null && from >= end) rows.push(from);
-
-  const drawRow = (index: number) => {
-    const card = cards[index]!;
-    const { id } = card.task;
-    return (
-      <Sliding
-        key={id}
-        role="listitem"
-        aria-posinset={index + 1}
-        aria-setsize={cards.length}
-        shift={opening && shiftOf(index, opening)}
-        onLayout={({ nativeEvent }) => {
-          measure(id, index, nativeEvent.layout.height);
-          settle();
-        }}
-        style={[
-          cardStyles.row,
-          opening?.ids.has(id) && (index === from ? styles.lifted : styles.coming),
-          (index < start || index >= end) && styles.aside,
-        ]}
-      >
-        <CardView
-          card={card}
-          stages={stages}
-          today={today}
-          tabStop={index === tabStop}
-          takesFocus={id === focusOn}
-          selecting={selecting}
-          selected={selected.has(id)}
-          open={id === detailId}
-        />
-      </Sliding>
-    );
-  };
-
-  const spacers = {
-    paddingTop: topOf(offsets, start),
-    paddingBottom: topOf(offsets, Infinity) - topOf(offsets, end) + END_SPACE,
-  };
   return (
-    <DragSource ref={view} stageId={stage.id}>
-      <ScrollView {...scroller.props} keyboardShouldPersistTaps="handled" style={styles.scroll}>
-        {opening && opening.gap !== null && (
-          <DropGap top={gapTop(offsets, opening)} height={opening.height} />
-        )}
-        {cards.length > 0 ? (
-          <View role="list" aria-label={stage.name} style={spacers}>
-            {rows.map(drawRow)}
-          </View>
-        ) : (
-          <EmptyColumn column={column} quiet={opening !== null} />
-        )}
+    <DragSource ref={view} stageId={stageId}>
+      <ScrollView
+        {...columnScroller(stageId).props}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroll}
+      >
+        <CardRows column={column} view={view} />
       </ScrollView>
     </DragSource>
   );
@@ -104,7 +25,4 @@ export function CardList({ column }: { column: Column }) {
 const styles = StyleSheet.create({
   // The browser would otherwise scroll to follow a card that moves.
   scroll: { overflowAnchor: 'none', scrollbarWidth: 'thin' } as ViewStyle,
-  lifted: { opacity: 0 },
-  coming: { opacity: 0.4 },
-  aside: { position: 'absolute', top: 0, left: 0, right: 0 },
 });
