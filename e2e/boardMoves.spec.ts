@@ -30,7 +30,7 @@ test('the keyboard alone moves, ticks, opens, adds and filters', async ({ app })
 
   await press('?');
   await expect(app.page.getByRole('dialog')).toContainText('Move the card');
-  await press('Escape');
+  await board.button('Done').press('Enter');
   await expect(app.page.getByRole('dialog')).toBeHidden();
   await press('n');
   await expect(app.page.getByLabel('New task in To do')).toBeFocused();

@@ -51,7 +51,7 @@ export async function pointerOf(page: Page, kind: PointerKind) {
       await pointer.release();
     },
 
-    /** A swipe that never rests. Its events go out together, so a slow machine cannot make it a hold. */
+    /** A swipe. Its first events go out together, so a slow machine cannot make it a hold. */
     async swipe(from: Point, to: Point) {
       const between = (share: number) => ({
         x: from.x + (to.x - from.x) * share,
@@ -59,6 +59,8 @@ export async function pointerOf(page: Page, kind: PointerKind) {
       });
       await Promise.all([send(0, from), send(1, between(0.2))]);
       await pointer.moveTo(to);
+      // Stopping before letting go leaves no fling, which would swallow the next tap.
+      await page.waitForTimeout(200);
       await send(2, to);
     },
   };

@@ -3,7 +3,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { cardsAmong } from '../../domain/board/columns';
 import { useLayout } from '../../hooks/useLayout';
 import { useToday } from '../../hooks/useToday';
-import { keepSelected, useBoardSelection } from '../../store/boardSelectionStore';
+import { clearSelection, keepSelected, useBoardSelection } from '../../store/boardSelectionStore';
 import { refreshColumns, useBoardStore } from '../../store/boardStore';
 import { KeyboardAvoidingView } from '../input';
 import { Loading } from '../Loading';
@@ -37,7 +37,12 @@ export function Board() {
   const detailId = usePanels((state) => state.detailId);
   const filterField = useRef<TextInput>(null);
 
-  useBoardKeys(() => filterField.current?.focus());
+  useBoardKeys(() => {
+    if (filterField.current) return filterField.current.focus();
+    // The selection bar is in the field's place.
+    clearSelection();
+    setTimeout(() => filterField.current?.focus());
+  });
   useEffect(refreshColumns, [today]);
   useEffect(() => useBoardStore.subscribe(dropUnseenFromSelection), []);
 

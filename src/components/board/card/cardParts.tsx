@@ -27,14 +27,14 @@ export interface CardShellProps extends Omit<ControlProps, 'onPress'> {
   children: ReactNode;
 }
 
-export function CardShell(props: CardShellProps) {
+export function CardShell({ ref, ...props }: CardShellProps) {
   const colours = useColours();
   const backgroundColor = props.selected ? colours.primaryContainer : colours.surface;
   const border = props.lit ? colours.primary : colours.outlineVariant;
   return (
     <Pressable
       {...props.readerActions()}
-      ref={props.ref}
+      ref={ref}
       testID="board-card"
       role="button"
       aria-label={props.label}

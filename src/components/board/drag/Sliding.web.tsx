@@ -26,7 +26,7 @@ export function Sliding({ index, count, shift, opacity, aside, onHeight, childre
 
   const slide = shift !== null && {
     opacity,
-    transform: `translateY(${shift}px)`,
+    transform: shift === 0 ? 'none' : `translateY(${shift}px)`,
     transition: `transform ${slideMs()}ms ease-out`,
   };
   return (

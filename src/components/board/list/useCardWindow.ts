@@ -7,7 +7,8 @@ import type { Scroller } from './Scroller';
 
 /** A card of one line and the space under it. */
 const USUAL_HEIGHT = 78;
-const MAX_OVERSCAN = 600;
+/** A phone's list learns of a scroll some frames late, so it draws further ahead. */
+const MAX_OVERSCAN = Platform.OS === 'web' ? 240 : 600;
 /** Under the last card, so that it can scroll clear of the snackbar. */
 export const END_SPACE = 72;
 

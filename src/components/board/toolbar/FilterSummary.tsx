@@ -10,6 +10,8 @@ import { Button } from '../../Button';
 import { PillChip } from '../../PillChip';
 import { applyFilter } from './applyFilter';
 
+const CLEAR = <Button label="Clear filters" onPress={() => applyFilter(NO_FILTER)} />;
+
 function Removable({ label, onRemove }: { label: string; onRemove: () => void }) {
   return (
     <PillChip
@@ -51,7 +53,7 @@ export function FilterSummary() {
           />
         )}
       </ScrollView>
-      <Button label="Clear filters" onPress={() => applyFilter(NO_FILTER)} />
+      {CLEAR}
     </View>
   );
 }
