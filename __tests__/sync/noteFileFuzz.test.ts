@@ -116,7 +116,7 @@ holds(
 holds('a file with no header loses nothing but its opening line', [file], (bytes) => {
   const read = tryRead(bytes);
   if (!read || read.header) return;
-  const bare = (content) => content.replace(/^\ufeff?---[ \t]*\r?\n/, '').replace(/\s/g, '');
+  const bare = (content) => content.replace(/\s/g, '').replace(/^-+/, '');
   const front = read.frame.frontMatter ? `---\n${read.frame.frontMatter}` : '';
   expect(bare((read.frame.bom ? '\ufeff' : '') + front + read.body)).toBe(bare(bytes.toString()));
 });

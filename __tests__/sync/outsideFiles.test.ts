@@ -73,6 +73,18 @@ test('an edit of a half-arrived file does not pass for an edit of the whole', as
   expect(await a.versions('Pond')).toMatchObject({ 'reeds and frogs': 'conflict' });
 });
 
+test('nor is the whole lost when another program first adds to the half-arrived file', async () => {
+  const { a, b, folder } = await twoDevices();
+  const id = await createNote(a.ws, { title: 'Pond', body: 'reeds and frogs' });
+  await a.sync();
+  putText(folder, 'Pond.md', `${textOf(folder, 'Pond.md').slice(0, -10)}, lilies and newts`);
+  await b.sync();
+  await write(b.ws, id, 'lilies');
+  await b.sync();
+  await a.sync();
+  expect(await a.versions('Pond')).toHaveProperty(['reeds and frogs']);
+});
+
 describe.each([
   ['another program’s file', () => undefined],
   ['a file of ours', (a) => write(a.ws, a.noteCalled('Jobs').id, '- [ ] Paint hall\nsoon')],

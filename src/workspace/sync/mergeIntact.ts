@@ -53,9 +53,10 @@ export function mergeIntact(ours: Copy, theirs: Copy, context: Context): Merged 
 
   const result = withFields(theirs, { dirty: ours.note.dirty });
   // Edits in this device's name that it never made: its database was restored from a backup.
-  if ((theirs.note.seen[device] ?? 0) > (ours.note.seen[device] ?? 0)) {
-    return displacing(result, ours, ours.note.dirty ? 'conflict' : 'snapshot');
-  }
-  const cameBack = isDeleted(ours) && !isDeleted(theirs) && ours.note.editedBy === device;
-  return { ...result, cameBack };
+  const isRestored = (theirs.note.seen[device] ?? 0) > (ours.note.seen[device] ?? 0);
+  if (isRestored && ours.note.dirty) return displacing(result, ours, 'conflict');
+  if (ours.note.editedBy !== device) return result;
+  // The other device may have counted our edit from a file that was cut short and then added to.
+  const cameBack = isDeleted(ours) && !isDeleted(theirs);
+  return { ...displacing(result, ours, 'snapshot'), cameBack };
 }

@@ -1,0 +1,32 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { navigate } from '../../src/navigation/navigationRef';
+import { folderSource } from '../../src/platform/folder';
+import { createNote, readBody } from '../../src/store/notesStore';
+import { press, renderApp } from '../support/renderApp';
+import { putText, textOf } from '../support/syncDevices';
+
+test('an offline edit waits, syncs on reconnect, and announces the edit that it met', async () => {
+  const { workspace } = await renderApp();
+  const folder = await folderSource.current();
+  const expectStatus = (message) =>
+    waitFor(() => expect(screen.getByTestId('sync-status')).toHaveTextContent(message));
+  await act(async () => navigate('Settings'));
+  await expectStatus('Synced');
+
+  await act(async () => folder.setFault('offline'));
+  putText(folder, '2020-01-01.md', '- [ ] Return keys');
+  folder.get('2020-01-01.md').modifiedAt = 0;
+  const id = await act(() => createNote({ title: '2020-01-01', body: 'Offline' }));
+  await expectStatus('Offline — will sync');
+  expect(await readBody(id)).toBe('Offline');
+
+  await act(async () => folder.setFault(null));
+  await expectStatus('Synced');
+  await press('button', 'Review');
+  await press('button', 'Add back: Return keys');
+  await press('button', 'Done');
+  await waitFor(() => expect(workspace.notes.get(id).dirty).toBe(false));
+  await expectStatus('Synced');
+  expect(textOf(folder, '2020-01-01.md')).toMatch(/Offline\n- \[ \] Return keys$/);
+  expect(screen.queryByRole('button', { name: 'Review' })).toBeNull();
+});
