@@ -1,13 +1,15 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { navigate } from '../../src/navigation/navigationRef';
-import { folderSource } from '../../src/platform/folder';
 import { createNote, readBody } from '../../src/store/notesStore';
 import { press, renderApp } from '../support/renderApp';
 import { putText, textOf } from '../support/syncDevices';
 
+// The phone presets pick the package's ES module build, which Jest does not transform.
+jest.mock('yaml', () => jest.requireActual('../../node_modules/yaml/dist/index.js'));
+
 test('an offline edit waits, syncs on reconnect, and announces the edit that it met', async () => {
   const { workspace } = await renderApp();
-  const folder = await folderSource.current();
+  const folder = await jest.requireMock('../../src/platform/folder').folderSource.current();
   const expectStatus = (message) =>
     waitFor(() => expect(screen.getByTestId('sync-status')).toHaveTextContent(message));
   await act(async () => navigate('Settings'));

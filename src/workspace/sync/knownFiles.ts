@@ -42,6 +42,7 @@ function groupsOf({ path, note, log, versionOf, cause }: KnownFile): string[] {
   const groups = [log ? 'logs' : `name ${pathKey(path)}`];
   if (cause) groups.push('skipped');
   if (note) groups.push(`note ${note.id}`, `claim ${note.claim}`);
+  if (note && note.id !== note.claim) groups.push('spare');
   return groups;
 }
 
@@ -75,6 +76,7 @@ export class KnownFiles {
 
   ofNote = (id: string) => this.group(`note ${id}`) as KnownNoteFile[];
   claiming = (id: string) => this.group(`claim ${id}`) as KnownNoteFile[];
+  withSpareIds = () => this.group('spare') as KnownNoteFile[];
   versionsOf = (noteId: string) => this.group(`versions ${noteId}`);
   /** Those at this path, whatever its case. */
   named = (path: string) => this.group(`name ${pathKey(path)}`);
