@@ -44,6 +44,16 @@ test('the shifted rows and the gap tile the column', () => {
   fc.assert(property, { seed: 5 });
 });
 
+test('offsets worked out from an earlier list equal those from scratch', () => {
+  const list = fc.array(fc.integer({ min: 1, max: 3 }), { maxLength: 6 });
+  const heightOf = (height) => height;
+  const property = fc.property(list, list, (before, after) => {
+    const earlier = { rows: before, offsets: rows.offsetsOf(before, heightOf) };
+    expect(rows.offsetsAfter(earlier, after, heightOf)).toEqual(rows.offsetsOf(after, heightOf));
+  });
+  fc.assert(property, { seed: 5, numRuns: 2000 });
+});
+
 test('resizing a row moves only those below it', () => {
   const offsets = rows.offsetsOf([10, 20, 30], (height) => height);
   expect(rows.resizeRow(offsets, 1, 25)).toBe(5);

@@ -1,5 +1,5 @@
 import { isSameCard, type BoardCard } from './boardCard';
-import { mergeCards, orderOf } from './cardOrder';
+import { mergeCards, orderOf, withoutCards } from './cardOrder';
 import type { Stages } from './stages';
 
 /** Every card by note and by stage, patched as notes change. */
@@ -16,7 +16,7 @@ export class CardIndex {
 
   /** Replaces the cards of these notes. */
   update(notes: Iterable<readonly [noteId: string, cards: readonly BoardCard[]]>): void {
-    const removed = new Set<BoardCard>();
+    const removed: BoardCard[] = [];
     const added = new Map<string, BoardCard[]>(this.stages.map((stage) => [stage.id, []]));
 
     for (const [noteId, cards] of notes) {
@@ -30,16 +30,16 @@ export class CardIndex {
         added.get(card.stageId)?.push(card);
         return card;
       });
-      for (const card of old.values()) removed.add(card);
+      for (const card of old.values()) removed.push(card);
       if (current.length > 0) this.byNote.set(noteId, current);
       else this.byNote.delete(noteId);
     }
 
-    const thinned = new Set([...removed].map((card) => card.stageId));
+    const thinned = new Set(removed.map((card) => card.stageId));
     for (const stage of this.stages) {
       const arrivals = added.get(stage.id) ?? [];
       let cards = this.inStage(stage.id);
-      if (thinned.has(stage.id)) cards = cards.filter((card) => !removed.has(card));
+      if (thinned.has(stage.id)) cards = withoutCards(cards, removed);
       if (arrivals.length > 0) cards = mergeCards(cards, arrivals, orderOf(stage));
       this.byStage.set(stage.id, cards);
     }

@@ -47,3 +47,19 @@ export function mergeCards(
   }
   return merged.concat(sorted.slice(next));
 }
+
+/** Up to this many, finding each by identity beats looking every card up in a set. */
+const FEW = 8;
+
+export function withoutCards(cards: readonly BoardCard[], gone: readonly BoardCard[]): BoardCard[] {
+  if (gone.length > FEW) {
+    const set = new Set(gone);
+    return cards.filter((card) => !set.has(card));
+  }
+  const rest = cards.slice();
+  for (const card of gone) {
+    const index = rest.indexOf(card);
+    if (index >= 0) rest.splice(index, 1);
+  }
+  return rest;
+}

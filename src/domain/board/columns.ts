@@ -68,5 +68,11 @@ export function positionOf(columns: readonly Column[], taskId: string | null): P
 
 /** The drawn cards among `ids`, from left to right and top to bottom. */
 export function cardsAmong(columns: readonly Column[], ids: ReadonlySet<string>): BoardCard[] {
-  return columns.flatMap((column) => column.cards.filter((card) => ids.has(card.task.id)));
+  const found: BoardCard[] = [];
+  for (const { cards } of columns) {
+    for (let at = 0; at < cards.length && found.length < ids.size; at++) {
+      if (ids.has(cards[at]!.task.id)) found.push(cards[at]!);
+    }
+  }
+  return found;
 }

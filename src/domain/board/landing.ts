@@ -1,5 +1,5 @@
 import type { BoardCard } from './boardCard';
-import { byRank, mergeCards, orderOf } from './cardOrder';
+import { byRank, mergeCards, orderOf, withoutCards } from './cardOrder';
 import type { Column } from './columns';
 import type { Stage } from './stageSchema';
 
@@ -24,12 +24,12 @@ export function spotAt(
   return below ? { side: 'before', taskId: below.task.id } : 'top';
 }
 
-function indexOfSpot(staying: readonly BoardCard[], spot: Spot): number {
+function indexOfSpot(cards: readonly BoardCard[], spot: Spot): number {
   if (spot === 'top') return 0;
-  if (spot === 'bottom') return staying.length;
-  const anchor = staying.findIndex((card) => card.task.id === spot.taskId);
+  if (spot === 'bottom') return cards.length;
+  const anchor = cards.findIndex((card) => card.task.id === spot.taskId);
   // The card that named the spot left the column while the move was on its way.
-  if (anchor < 0) return spot.side === 'before' ? 0 : staying.length;
+  if (anchor < 0) return spot.side === 'before' ? 0 : cards.length;
   return spot.side === 'after' ? anchor + 1 : anchor;
 }
 
@@ -43,13 +43,19 @@ export function neighboursAt(
   spot: Spot,
   moving: ReadonlySet<string>,
 ): { after: string | null; before: string | null } {
-  const staying = all.filter((card) => !moving.has(card.task.id));
+  const stays = (card: BoardCard) => !moving.has(card.task.id);
   if (order === 'due') {
+    const staying = all.filter(stays);
     const last = staying.reduce((a, b) => (a && byRank(a, b) > 0 ? a : b), staying[0]);
     return { after: last?.task.id ?? null, before: null };
   }
-  const index = indexOfSpot(staying, spot);
-  return { after: staying[index - 1]?.task.id ?? null, before: staying[index]?.task.id ?? null };
+  const nearest = (from: number, step: number) => {
+    let at = from;
+    while (all[at] && !stays(all[at]!)) at += step;
+    return all[at]?.task.id ?? null;
+  };
+  const index = indexOfSpot(all, spot);
+  return { after: nearest(index - 1, -1), before: nearest(index, 1) };
 }
 
 /** Sorts after every rank, as the rank of a card that arrives at the end will. */
@@ -66,12 +72,11 @@ export function columnsAfterMove(
   cards: readonly BoardCard[],
   { stageId, spot }: Landing,
 ): Column[] {
-  const moving = new Set(cards.map((card) => card.task.id));
   const sources = new Set(cards.map((card) => card.stageId));
   return columns.map((column) => {
     const { stage } = column;
     if (stage.id !== stageId && !sources.has(stage.id)) return column;
-    let next = column.cards.filter((card) => !moving.has(card.task.id));
+    let next = withoutCards(column.cards, cards);
     if (stage.id === stageId && stage.order === 'due') {
       const arrivals = cards.map((card) => arrivalByDate(card, stageId));
       next = mergeCards(next, arrivals, orderOf(stage));

@@ -11,6 +11,27 @@ export function offsetsOf<T>(rows: readonly T[], heightOf: (row: T) => number): 
   return offsets;
 }
 
+/** `offsetsOf` for a list that differs little from an earlier one, whose shared ends are not looked at again. */
+export function offsetsAfter<T>(
+  earlier: { rows: readonly T[]; offsets: Offsets },
+  rows: readonly T[],
+  heightOf: (row: T) => number,
+): Offsets {
+  const grown = rows.length - earlier.rows.length;
+  let [head, tail] = [0, rows.length];
+  while (head < rows.length && rows[head] === earlier.rows[head]) head++;
+  while (tail > head && tail - grown > head && rows[tail - 1] === earlier.rows[tail - 1 - grown])
+    tail--;
+
+  const offsets = new Float64Array(rows.length + 1);
+  offsets.set(earlier.offsets.subarray(0, head + 1));
+  for (let at = head; at < tail; at++) offsets[at + 1] = offsets[at]! + heightOf(rows[at]!);
+  const moved = offsets[tail]! - topOf(earlier.offsets, tail - grown);
+  for (let at = tail + 1; at <= rows.length; at++)
+    offsets[at] = earlier.offsets[at - grown]! + moved;
+  return offsets;
+}
+
 export function topOf(offsets: Offsets, index: number): number {
   return offsets[Math.max(0, Math.min(index, offsets.length - 1))]!;
 }

@@ -23,6 +23,14 @@ export function CardList({ column }: { column: Column }) {
 }
 
 const styles = StyleSheet.create({
-  // The browser would otherwise scroll to follow a card that moves.
-  scroll: { overflowAnchor: 'none', scrollbarWidth: 'thin' } as ViewStyle,
+  scroll: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    // A row that comes or goes then lays out and paints this list, not the page around it.
+    contain: 'strict',
+    // The browser would otherwise scroll to follow a card that moves.
+    overflowAnchor: 'none',
+    scrollbarWidth: 'thin',
+  } as ViewStyle,
 });

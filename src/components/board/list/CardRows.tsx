@@ -38,7 +38,11 @@ export function CardRows({ column, view }: { column: Column; view: RefObject<Vie
   const from = opening?.from ?? null;
   // A lifted card's row stays mounted however far it scrolls, because the touch belongs to it.
   const rows = Array.from({ length: end - start }, (_, at) => start + at);
-  const tabStop = rows.find((index) => cards[index]?.task.id === cursor) ?? start;
+  // Not simply the first row, or two cards would be drawn again at every step of a scroll.
+  const tabStop =
+    rows.find((index) => cards[index]?.task.id === cursor) ??
+    rows.find((index) => index % 10 === 0) ??
+    start;
   if (from !== null && from < start) rows.unshift(from);
   if (from !== null && from >= end) rows.push(from);
 

@@ -1,7 +1,7 @@
 import { useLayoutEffect, useMemo, useSyncExternalStore } from 'react';
 import { Dimensions, Platform } from 'react-native';
 import type { BoardCard } from '../../../domain/board/boardCard';
-import { offsetsOf, resizeRow, rowsBetween, topOf } from '../../../domain/board/rowLayout';
+import { offsetsAfter, resizeRow, rowsBetween, topOf } from '../../../domain/board/rowLayout';
 import type { Offsets } from '../../../domain/board/rowLayout';
 import type { Scroller } from './Scroller';
 
@@ -15,6 +15,15 @@ export const END_SPACE = 72;
 /** The height of each row when it was last drawn, by task id. */
 const heights = new Map<string, number>();
 
+const lastDrawn = new WeakMap<Scroller, { rows: readonly BoardCard[]; offsets: Offsets }>();
+
+function offsetsIn(scroller: Scroller, rows: readonly BoardCard[]): Offsets {
+  const earlier = lastDrawn.get(scroller) ?? { rows: [], offsets: new Float64Array(1) };
+  const offsets = offsetsAfter(earlier, rows, (card) => heights.get(card.task.id) ?? USUAL_HEIGHT);
+  lastDrawn.set(scroller, { rows, offsets });
+  return offsets;
+}
+
 function rangeOf(offsets: Offsets, scroller: Scroller): string {
   const viewport = scroller.viewport || Dimensions.get('window').height;
   const top = Math.max(
@@ -24,7 +33,9 @@ function rangeOf(offsets: Offsets, scroller: Scroller): string {
   // A list at rest at its top draws no more than shows, which is what a filter key waits for.
   const overscan = Math.min(MAX_OVERSCAN, top);
   const { start, end } = rowsBetween(offsets, top - overscan, top + viewport + overscan);
-  return `${start} ${end}`;
+  // A steady number of rows, so that one leaves in the same frame as another comes.
+  const steady = Math.ceil((viewport + 2 * MAX_OVERSCAN) / USUAL_HEIGHT) + 1;
+  return `${Math.max(0, Math.min(start, end - steady))} ${end}`;
 }
 
 /**
@@ -32,10 +43,7 @@ function rangeOf(offsets: Offsets, scroller: Scroller): string {
  * paint in the right place at once; measuring them afterwards only refines the offsets.
  */
 export function useCardWindow(cards: readonly BoardCard[], scroller: Scroller) {
-  const offsets = useMemo(
-    () => offsetsOf(cards, (card) => heights.get(card.task.id) ?? USUAL_HEIGHT),
-    [cards],
-  );
+  const offsets = useMemo(() => offsetsIn(scroller, cards), [scroller, cards]);
   useLayoutEffect(
     () => scroller.setContent(topOf(offsets, Infinity) + END_SPACE),
     [offsets, scroller],
