@@ -3,7 +3,7 @@ import { dayOfNote, folderOf, titleFromPath } from '../../sync/format/fileNames'
 import type { Header } from '../../sync/format/headerSchema';
 import type { KnownNoteFile } from './knownFiles';
 import type { Link } from './link';
-import { withFields, type Copy, type Merged } from './merge';
+import { isDeleted, withFields, type Copy, type Merged } from './merge';
 import { mergeIntact } from './mergeIntact';
 import { mergeOutside } from './mergeOutside';
 import { homeOf, isIntact, isTrash } from './ownership';
@@ -66,7 +66,7 @@ export function mergeFile(
     const home = homeOf(link.files, id);
     const homeSeen = home?.path === known.path ? undefined : home?.note.seen;
     merged = mergeIntact(held, theirs, { device, homeSeen });
-  } else if (isRepeat(link, known, read)) {
+  } else if (isRepeat(link, known, read) && (held.note.dirty || !isDeleted(held))) {
     merged = held;
   } else {
     const before = read.before?.id === id ? read.before : undefined;
