@@ -7,8 +7,12 @@ export const useNoticesStore = create<notices.Notices>(() => ({ conflicts: [], c
 
 const isPresent = (noteId: string) => workspace.notes.get(noteId)?.presence === 'present';
 
+/** A conflict's version can arrive before its note does. */
+let isAwaitingNote = false;
+
 const refresh = action(async (ws) => {
   const { conflicts, comebacks } = await notices.readNotices(ws);
+  isAwaitingNote = conflicts.some(({ noteId }) => !ws.notes.has(noteId));
   useNoticesStore.setState({
     conflicts: conflicts.filter(({ noteId }) => isPresent(noteId)),
     comebacks: comebacks.filter(isPresent),
@@ -19,7 +23,9 @@ const mayChangeNotices = ({ loaded, versioned, recordKinds, notes }: Change) =>
   loaded ||
   versioned.size > 0 ||
   recordKinds.has('reviewed') ||
-  notes.some(({ before, after }) => before?.presence !== after?.presence);
+  notes.some(({ before, after }) =>
+    before ? before.presence !== after?.presence : isAwaitingNote,
+  );
 
 onChange((change) => mayChangeNotices(change) && void refresh());
 if (workspace.status.loaded) void refresh();

@@ -17,9 +17,24 @@ type RecordName = Pick<StoredRecord, 'kind' | 'key'>;
 
 const COLUMNS = 'r.kind, r.key, r.value, r.stamp, r.device';
 
-const UPSERT = `
-  INSERT INTO records (kind, key, value, stamp, device, dirty)
-  SELECT j.value ->> 'kind', j.value ->> 'key', j.value -> 'value'`;
+/** Rows go as arrays with the value already as text, so that SQLite has little JSON to parse. */
+function upsert(db: Database, records: readonly StoredRecord[], dirty: 0 | 1, newStamp: string) {
+  return runBatch(
+    db,
+    `INSERT INTO records (kind, key, value, stamp, device, dirty)
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, ${dirty}
+     FROM json_each(?) WHERE true
+     ON CONFLICT DO UPDATE SET
+       value = excluded.value, stamp = ${newStamp}, device = excluded.device, dirty = ${dirty}`,
+    records.map(({ kind, key, value, stamp, device }) => [
+      kind,
+      key,
+      JSON.stringify(value),
+      stamp,
+      device,
+    ]),
+  );
+}
 
 function toRecords<K extends RecordKind>(rows: RecordRow[], onSkip: OnSkip = () => undefined) {
   const records: StoredRecord<K>[] = [];
@@ -71,27 +86,15 @@ export async function readDirtyRecords(db: Database, limit: number) {
   return toRecords(rows);
 }
 
-export function writeOwnRecords(db: Database, records: readonly OwnRecord[]) {
-  return runBatch(
-    db,
-    `${UPSERT}, max(j.value ->> 'stamp', coalesce(r.stamp + (j.value ->> 'step'), j.value ->> 'stamp')),
-       j.value ->> 'device', 1
-     FROM json_each(?) j
-     LEFT JOIN records r ON r.kind = j.value ->> 'kind' AND r.key = j.value ->> 'key' WHERE true
-     ON CONFLICT DO UPDATE SET
-       value = excluded.value, stamp = excluded.stamp, device = excluded.device, dirty = 1`,
-    records,
-  );
+export async function writeOwnRecords(db: Database, records: readonly OwnRecord[]) {
+  for (const step of new Set(records.map((record) => record.step))) {
+    const alike = records.filter((record) => record.step === step);
+    await upsert(db, alike, 1, `max(excluded.stamp, stamp + ${step})`);
+  }
 }
 
 export function writeReceivedRecords(db: Database, records: readonly StoredRecord[]) {
-  return runBatch(
-    db,
-    `${UPSERT}, j.value ->> 'stamp', j.value ->> 'device', 0 FROM json_each(?) j WHERE true
-     ON CONFLICT DO UPDATE SET
-       value = excluded.value, stamp = excluded.stamp, device = excluded.device, dirty = 0`,
-    records,
-  );
+  return upsert(db, records, 0, 'excluded.stamp');
 }
 
 /** A record that changed again while it was being sent stays dirty. */
