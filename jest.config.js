@@ -10,7 +10,7 @@ const transformed = [
   'fractional-indexing',
   'p-queue',
   'p-timeout',
-  'd3-',
+  'yaml',
   'react-error-boundary',
 ];
 const transformIgnorePatterns = [

@@ -4,9 +4,6 @@ import { createNote, readBody } from '../../src/store/notesStore';
 import { press, renderApp } from '../support/renderApp';
 import { putText, textOf } from '../support/syncDevices';
 
-// The phone presets pick the package's ES module build, which Jest does not transform.
-jest.mock('yaml', () => jest.requireActual('../../node_modules/yaml/dist/index.js'));
-
 test('an offline edit waits, syncs on reconnect, and announces the edit that it met', async () => {
   const { workspace } = await renderApp();
   const folder = await jest.requireMock('../../src/platform/folder').folderSource.current();

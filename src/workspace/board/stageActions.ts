@@ -1,6 +1,7 @@
 import { rankBetween, ranksBetween } from '../../domain/board/rank';
 import { stageSchema, type Stage, type StageFields } from '../../domain/board/stageSchema';
-import { PLAIN_STAGE, STAGE_COLOURS } from '../../domain/board/stages';
+import { PLAIN_STAGE } from '../../domain/board/stages';
+import { unusedColour } from '../../domain/board/unusedColour';
 import { MAX_STAGES } from '../../domain/limits';
 import { titleKey } from '../../domain/notes/title';
 import { Refusal } from '../../domain/refusal';
@@ -52,8 +53,7 @@ export function addStage(ws: Workspace, settings: StageSettings & { name: string
   return stageAction(ws, () => {
     const stages = stagesOf(ws);
     if (stages.length >= MAX_STAGES) throw new Refusal(`A board holds up to ${MAX_STAGES} stages.`);
-    const colour =
-      STAGE_COLOURS.find((each) => stages.every((stage) => stage.colour !== each)) ?? 'slate';
+    const colour = unusedColour(stages);
     const stage = { ...PLAIN_STAGE, colour, ...settings, id: ws.makeId(), rank: '' };
     refuseTakenName(ws, stage);
     return { label: `Added ${stage.name.trim()}`, edit: standAt(ws, stage, stages.length - 1) };
