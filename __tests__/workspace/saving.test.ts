@@ -111,6 +111,13 @@ test('snapshots are taken every ten minutes and on close, and the last 50 are ke
   expect([kept.length, kept[0], kept.at(-1)]).toEqual([50, 'round 59', 'round 10']);
 });
 
+test('a note that is reopened at once still gets its snapshot on close', async () => {
+  const { ws, noteId, type } = await editing();
+  await type('pear');
+  await Promise.all([closeDraft(ws, noteId), openDraft(ws, noteId)]);
+  expect(await versionBodies(ws, noteId)).toEqual(['pear']);
+});
+
 test('a restore keeps the text that it replaces, unsaved typing included', async () => {
   const { ws, noteId, clock, type } = await editing('old');
   await type('newer');

@@ -68,9 +68,9 @@ export function typeInDraft(ws: Workspace, noteId: string, text: string): void {
 
 /** Saves, and takes a snapshot if anything was typed. Text that cannot be saved stays in memory. */
 export async function closeDraft(ws: Workspace, noteId: string): Promise<void> {
-  // Queued, so that it cannot overtake the opening that it belongs to.
-  await enqueue(ws, async () => {
+  // Both are queued at once: behind the opening that they belong to, and ahead of the next one.
+  const released = enqueue(ws, async () => {
     patchDraft(ws, noteId, { editors: (ws.drafts.get(noteId)?.editors ?? 1) - 1 });
   });
-  await saveDraft(ws, noteId);
+  await Promise.all([released, saveDraft(ws, noteId)]);
 }
