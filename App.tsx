@@ -14,6 +14,7 @@ import { ThemeProvider } from './src/theme/ThemeProvider';
 import './src/components/board/motion';
 import './src/platform/announce';
 import './src/store/boardStore';
+import './src/store/taskTextStash';
 
 void startPro();
 

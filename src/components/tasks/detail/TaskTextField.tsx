@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { AppState, Platform, StyleSheet, View, type TextStyle } from 'react-native';
 import type { Task } from '../../../domain/tasks/task';
 import { setTaskText } from '../../../store/boardActions';
+import { stashTaskText } from '../../../store/taskTextStash';
 import { space } from '../../../theme/metrics';
 import { TextField } from '../../TextField';
 import { TaskTickBox } from '../TaskTickBox';
@@ -24,6 +25,12 @@ export function TaskTextField({ task }: { task: Task }) {
       leaving.remove();
     };
   }, [typed]);
+
+  useEffect(
+    () =>
+      typed?.trim() ? stashTaskText({ taskId: task.id, was: task.text, text: typed }) : undefined,
+    [typed, task.id, task.text],
+  );
 
   return (
     <View style={styles.row}>

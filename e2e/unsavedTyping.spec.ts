@@ -1,0 +1,10 @@
+import { expect, test } from './support/fixtures';
+
+test('a rewording in task detail survives closing the page before it is saved', async ({ app }) => {
+  app.folder.write({ 'Home.md': '- [ ] Fix tap\n' });
+  await app.open('/todos/board');
+  await app.page.getByTestId('board-card').getByText('Fix tap').click();
+  await app.page.getByRole('textbox', { name: 'Task text' }).fill('Fix the kitchen tap');
+  await app.restart();
+  await expect.poll(() => app.folder.read('Home.md')).toContain('- [ ] Fix the kitchen tap');
+});
