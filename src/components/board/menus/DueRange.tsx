@@ -1,4 +1,3 @@
-import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { dueRange, type DueFilter, type DuePreset } from '../../../domain/board/boardFilter';
 import { DUE_PRESETS } from '../../../domain/board/boardWords';
@@ -6,9 +5,8 @@ import type { Day } from '../../../domain/dates/day';
 import { shortDate } from '../../../domain/tasks/dueWords';
 import { useToday } from '../../../hooks/useToday';
 import { space } from '../../../theme/metrics';
-import { measureAnchor, type Anchor } from '../../overlay/anchor';
 import { PillChip } from '../../PillChip';
-import { DueDateMenu } from '../../tasks/DueDateMenu';
+import { DateChip } from '../../tasks/DateChip';
 
 interface Props<Value> {
   value: Value | null;
@@ -17,26 +15,14 @@ interface Props<Value> {
 
 function RangeEnd({ name, value, onChange }: Props<Day> & { name: string }) {
   const today = useToday();
-  const chip = useRef<View>(null);
-  const [anchor, setAnchor] = useState<Anchor | null>(null);
   return (
-    <>
-      <PillChip
-        ref={chip}
-        role="button"
-        aria-haspopup="menu"
-        icon="calendar-blank-outline"
-        selected={value !== null}
-        label={`${name} ${value ? shortDate(value, today) : 'any day'}`}
-        onPress={() => measureAnchor(chip.current, setAnchor)}
-      />
-      <DueDateMenu
-        anchor={anchor}
-        value={value}
-        onChange={onChange}
-        onClose={() => setAnchor(null)}
-      />
-    </>
+    <DateChip
+      role="button"
+      selected={value !== null}
+      label={`${name} ${value ? shortDate(value, today) : 'any day'}`}
+      value={value}
+      onChange={onChange}
+    />
   );
 }
 
