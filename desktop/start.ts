@@ -18,7 +18,7 @@ export interface StartOptions {
 
 /** Serves the app, or if this folder is served already, only opens another window on it. */
 export async function start(script: string, options: StartOptions) {
-  const served = await serveFolder(options.folder ?? usualFolder());
+  let served = await serveFolder(options.folder ?? usualFolder());
   const secret = await lastingToken('secret');
   const { port, server } = await listen(served.folder.id, options.port);
 
@@ -26,13 +26,14 @@ export async function start(script: string, options: StartOptions) {
     const app = createApp({
       secret,
       port,
-      served,
+      served: () => served,
       script,
       webRoot: join(dirname(script), 'web'),
       sandboxStore: options.sandboxStore ?? false,
-      async onSwitch({ folder }) {
-        await announce(port, folder.id);
-        if (options.folder === undefined) await makeUsual(folder);
+      async onSwitch(next) {
+        served = next;
+        await announce(port, next.folder.id);
+        if (options.folder === undefined) await makeUsual(next.folder);
       },
     });
     server.on('request', getRequestListener(app.fetch));

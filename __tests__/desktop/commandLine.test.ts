@@ -77,7 +77,7 @@ test('the secret lasts, and the sandbox store is off unless asked for', async ()
 
     const url = /^--app=(.*)/m.exec(home.read('arguments'))[1];
     expect(url).not.toBe(program.url());
-    expect((await fetch(url)).status).toBe(200);
-    expect((await fetch(url)).status).toBe(401);
+    expect(await (await fetch(url)).text()).toContain('"pass"');
+    expect(await (await fetch(url)).text()).not.toContain('"pass"');
   },
 );

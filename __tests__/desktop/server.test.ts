@@ -5,7 +5,7 @@ import { text } from 'node:stream/consumers';
 import { NotesFolder } from '../../e2e/support/notesFolder';
 import { Program } from '../../e2e/support/program';
 
-let program, origin, cookie, config;
+let program, origin, authorization, config;
 
 /** Not fetch, which will not let a caller set Host. */
 const send = (path, headers = {}, body = undefined) =>
@@ -24,7 +24,7 @@ const send = (path, headers = {}, body = undefined) =>
   });
 const api = (action) => `/api/${config.workspaceId}/${config.folderId}/${action}`;
 const call = (action, question = null) =>
-  send(api(action), { cookie, origin }, JSON.stringify(question));
+  send(api(action), { authorization, origin }, JSON.stringify(question));
 const configIn = (page) => JSON.parse(/id="desktop-config">(.*?)<\/script>/.exec(page.body)[1]);
 
 beforeEach(async () => {
@@ -35,40 +35,51 @@ beforeEach(async () => {
   const url = new URL(program.url());
   origin = url.origin;
   const page = await send(url.pathname + url.search);
-  [cookie] = page.headers['set-cookie'][0].split(';');
-  expect(page.headers['set-cookie'][0]).toMatch(/HttpOnly.*SameSite=Strict/);
   config = configIn(page);
+  authorization = `Bearer ${config.admission.pass}`;
 });
 afterEach(() => program.dispose());
 
-test('the cookie opens every route, under a policy that names no other origin', async () => {
-  const page = await send('/todos/board', { cookie });
-  expect(configIn(page).folderPath).toBe(program.folder.path);
+test('every route is the page, under a policy that names no other origin', async () => {
+  const page = await send('/todos/board');
+  expect(configIn(page).workspaceId).toBe(config.workspaceId);
   expect(page.headers['cache-control']).toBe('no-store');
   expect(page.headers['content-security-policy']).toMatch(/^default-src 'self' data: blob:;/);
   expect(page.headers['content-security-policy']).not.toMatch(/https?:|\*|'unsafe-eval'/);
 
-  const script = await send(/<script src="(.*?)"/.exec(page.body)[1], { cookie });
+  const script = await send(/<script src="(.*?)"/.exec(page.body)[1]);
   expect(script.headers['cache-control']).toContain('immutable');
+});
+
+test('without the secret, the page holds neither a pass nor a path', async () => {
+  for (const path of ['/', '/?secret=', '/?secret=wrong', `/?secret=${'0'.repeat(32)}`]) {
+    const { body } = await send(path);
+    expect(body).not.toContain(config.admission.pass);
+    expect(body).not.toContain(program.home);
+  }
+  expect(JSON.parse((await call('details')).body).folderPath).toBe(program.folder.path);
 });
 
 test('answers only its own page', async () => {
   const read = (headers) => send(api('read'), headers, '["Diary.md"]');
-  expect((await read({ cookie, origin })).body).toContain('dear diary');
+  expect((await read({ authorization, origin })).body).toContain('dear diary');
 
   const refusals = [
-    [401, await send('/')],
-    [401, await send('/?secret=wrong')],
-    [401, await send(`/?secret=${'0'.repeat(32)}`)],
+    [401, await send(api('changes'))],
+    [401, await send(api('changes?pass=wrong'))],
+    [401, await send(api('details'), { origin }, 'null')],
     [401, await read({ origin })],
-    [401, await read({ origin, cookie: `${cookie}0` })],
-    [403, await read({ cookie })],
-    [403, await read({ cookie, origin: 'null' })],
-    [403, await read({ cookie, origin: 'http://127.0.0.1:1' })],
-    [403, await read({ cookie, origin, host: 'notes.example' })],
-    [403, await send('/', { cookie, host: 'notes.example' })],
-    [403, await send(api('changes'), { cookie, 'sec-fetch-site': 'same-site' })],
-    [403, await send('/', { cookie, 'sec-fetch-site': 'same-site', 'sec-fetch-dest': 'iframe' })],
+    [401, await read({ origin, authorization: `${authorization}0` })],
+    [403, await read({ authorization })],
+    [403, await read({ authorization, origin: 'null' })],
+    [403, await read({ authorization, origin: 'http://127.0.0.1:1' })],
+    [403, await read({ authorization, origin, host: 'notes.example' })],
+    [403, await send('/', { authorization, host: 'notes.example' })],
+    [403, await send(api('changes'), { authorization, 'sec-fetch-site': 'same-site' })],
+    [
+      403,
+      await send('/', { authorization, 'sec-fetch-site': 'same-site', 'sec-fetch-dest': 'iframe' }),
+    ],
   ];
   for (const [status, response] of refusals) {
     expect(response.status).toBe(status);
@@ -78,14 +89,17 @@ test('answers only its own page', async () => {
 
 test('serves no file from outside the build', async () => {
   for (const path of ['/assets/../../cli.mjs', '/assets/..%2f..%2fcli.mjs', '/../cli.mjs']) {
-    expect((await send(path, { cookie })).body).not.toContain('createRequire');
+    expect((await send(path)).body).not.toContain('createRequire');
   }
 });
 
 test('a malformed call is refused, and the program carries on', async () => {
-  expect((await send(api('read'), { cookie, origin }, '{')).status).toBe(400);
+  expect((await send(api('read'), { authorization, origin }, '{')).status).toBe(400);
   expect((await call('move', { from: 1 })).status).toBe(400);
   expect((await call('terminal', { assistant: 'sh', prompt: '' })).status).toBe(400);
+  for (const url of ['file:///', 'Diary.md', '--help']) {
+    expect((await call('browse', { url })).body).toContain('Only an http or https address');
+  }
   expect(JSON.parse((await call('list')).body)).toHaveLength(1);
 });
 
@@ -93,7 +107,7 @@ test('a page left over from another folder cannot write into this one', async ()
   await program.stop();
   program.folder = new NotesFolder(join(program.home, 'other'));
   await program.start();
-  const response = await send(`${api('write')}?path=A.md`, { cookie, origin }, 'text');
+  const response = await send(`${api('write')}?path=A.md`, { authorization, origin }, 'text');
   expect(JSON.parse(response.body).fault).toBe('offline');
   expect(program.folder.list()).toEqual([]);
 });

@@ -1,6 +1,6 @@
-import open from 'open';
 import { appDataPath } from '../appData';
 import { findChromium } from './findChromium';
+import { openInBrowser } from './openInBrowser';
 import { startDetached } from './startDetached';
 
 /** Opens an app window with a profile of its own, or failing that, the default browser. */
@@ -19,6 +19,5 @@ export async function openWindow(url: string) {
   ];
   if (browser && (await startDetached(browser, flags))) return;
   // The address is printed already, so a machine with no browser at all loses nothing.
-  const opener = await open(url).catch(() => null);
-  opener?.on('error', () => {});
+  await openInBrowser(url).catch(() => {});
 }

@@ -1,29 +1,19 @@
 import { Hono } from 'hono';
 import { secureHeaders } from 'hono/secure-headers';
-import * as z from 'zod/mini';
-import { ASSISTANT_IDS } from '../../src/domain/handOff/assistants';
 import { Refusal, messageOf } from '../../src/domain/refusal';
 import type { Failure } from '../../src/platform/host/protocol';
-import { type Folder, FolderError } from '../../src/sync/folder';
-import { type ServedFolder, switchFolder } from '../servedFolder';
-import { runInTerminal } from '../terminal/runInTerminal';
-import { folderRoutes } from './folderRoutes';
+import { FolderError } from '../../src/sync/folder';
+import { type ApiOptions, apiRoutes } from './apiRoutes';
 import { guard } from './guard';
 import { pageRoutes } from './pageRoutes';
+import { passes } from './passes';
 
-export interface AppOptions {
+interface AppOptions extends ApiOptions {
   secret: string;
   port: number;
-  served: ServedFolder;
   webRoot: string;
-  /** The file that Node runs to start this program. */
-  script: string;
   sandboxStore: boolean;
-  onSwitch(served: ServedFolder): Promise<void>;
 }
-
-const choiceSchema = z.object({ path: z.string(), bring: z.boolean() });
-const handOffSchema = z.object({ assistant: z.enum(ASSISTANT_IDS), prompt: z.string() });
 
 const LOCAL = ["'self'", 'data:', 'blob:'];
 const headers = secureHeaders({
@@ -43,41 +33,13 @@ const headers = secureHeaders({
 });
 
 export function createApp(options: AppOptions) {
-  let { served } = options;
+  const { admit, requirePass } = passes(options.secret, options.port);
 
-  const config = () => ({
-    workspaceId: served.workspaceId,
-    folderId: served.folder.id,
-    folderPath: served.folder.label,
-    sandboxStore: options.sandboxStore,
-    mcpCommand: {
-      command: process.execPath,
-      args: [options.script, 'mcp', '--folder', served.folder.label],
-    },
-  });
-
-  const api = new Hono<{ Variables: { folder: Folder } }>()
-    // A page outlives the program. It must not pour its notes into the next launch's folder.
-    .use(async (c, next) => {
-      const { workspace, folder } = c.req.param() as Record<string, string>;
-      if (workspace !== served.workspaceId || folder !== served.folder.id) {
-        const message = 'The desktop program now has another folder open. This page keeps saving.';
-        throw new FolderError('offline', message);
-      }
-      c.set('folder', served.folder);
-      await next();
-    })
-    .route('/', folderRoutes)
-    .post('/choose', async (c) => {
-      const { path, bring } = choiceSchema.parse(await c.req.json());
-      served = await switchFolder(served, path, bring);
-      await options.onSwitch(served);
-      return c.json(config());
-    })
-    .post('/terminal', async (c) => {
-      const { assistant, prompt } = handOffSchema.parse(await c.req.json());
-      return c.json(await runInTerminal(assistant, prompt));
-    });
+  function pageConfig(shown?: string) {
+    const { workspaceId, folder } = options.served();
+    const { sandboxStore } = options;
+    return { workspaceId, folderId: folder.id, sandboxStore, admission: admit(shown) };
+  }
 
   return new Hono()
     .use(headers)
@@ -85,9 +47,10 @@ export function createApp(options: AppOptions) {
       c.header('Cache-Control', 'no-store');
       return next();
     })
-    .use(guard(options.secret, options.port))
-    .route('/api/:workspace/:folder', api)
-    .route('/', pageRoutes(options.webRoot, config))
+    .use(guard(options.port))
+    .use('/api/*', requirePass)
+    .route('/api/:workspace/:folder', apiRoutes(options))
+    .route('/', pageRoutes(options.webRoot, pageConfig))
     .onError((error, c) => {
       const fault = error instanceof FolderError ? error.fault : 'failed';
       const failure: Failure = { fault, message: messageOf(error) };

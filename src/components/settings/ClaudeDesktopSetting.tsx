@@ -16,12 +16,9 @@ export function ClaudeDesktopSetting() {
   const colours = useColours();
   // The command names the folder, so it is asked for again when that changes.
   useSyncStore((store) => store.folder?.label);
-  if (!host.mcpCommand) return null;
-  const config = JSON.stringify(
-    { mcpServers: { 'notes-habit-tracker': host.mcpCommand() } },
-    null,
-    2,
-  );
+  const command = host.mcpCommand?.();
+  if (!command) return null;
+  const config = JSON.stringify({ mcpServers: { 'notes-habit-tracker': command } }, null, 2);
 
   const copy = () =>
     copyText(config).then(

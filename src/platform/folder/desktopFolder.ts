@@ -1,6 +1,8 @@
 import { type Folder, type FolderEntry, FolderError } from '../../sync/folder';
+import { admission } from '../host/admission';
+import { pageConfig } from '../host/pageConfig';
 import { apiUrl, askProgram, callProgram, fromJson } from '../host/program';
-import type { PageConfig, ReadIndex } from '../host/protocol';
+import { PASS_PARAMETER, type ReadIndex } from '../host/protocol';
 import { followChanges } from './followChanges';
 
 const NEWLINE = 0x0a;
@@ -15,12 +17,12 @@ function unpackReads(bytes: Uint8Array) {
 }
 
 /** The folder that the desktop program serves. Its other end is desktop/server/folderRoutes.ts. */
-export function desktopFolder(config: PageConfig): Folder {
-  const base = apiUrl(config, '');
+export function desktopFolder(): Folder {
+  const base = apiUrl('');
   return {
     kind: 'desktop',
-    id: config.folderId,
-    label: config.folderPath,
+    id: pageConfig.folderId,
+    label: pageConfig.folderPath ?? '',
     list: () => askProgram(`${base}list`),
     stat: (paths) => askProgram(`${base}stat`, paths),
     read: async (paths) => unpackReads(await callProgram(`${base}read`, JSON.stringify(paths))),
@@ -30,6 +32,7 @@ export function desktopFolder(config: PageConfig): Folder {
     },
     move: (from, to) => askProgram(`${base}move`, { from, to }),
     remove: (path, tag) => askProgram(`${base}remove`, { path, tag }),
-    watch: (listener) => followChanges(`${base}changes`, listener),
+    watch: (listener) =>
+      followChanges(`${base}changes?${PASS_PARAMETER}=${admission.pass}`, listener),
   };
 }

@@ -1,15 +1,14 @@
 import type { Folder } from '../../sync/folder';
 import { pageConfig } from '../host/pageConfig';
 import { apiUrl, askProgram } from '../host/program';
-import type { PageConfig } from '../host/protocol';
+import type { FolderDetails } from '../host/protocol';
 import { desktopFolder } from './desktopFolder';
 import type { FolderSource } from './folderSource';
 
 const listeners = new Set<(folder: Folder) => void>();
-let folder = desktopFolder(pageConfig);
 
 export const folderSource: FolderSource = {
-  current: async () => folder,
+  current: async () => desktopFolder(),
 
   onChange(listener) {
     listeners.add(listener);
@@ -21,12 +20,12 @@ export const folderSource: FolderSource = {
     asks: 'path',
     async choose(choice, path = '') {
       const question = { path: path.trim(), bring: choice === 'bring' };
-      const config = await askProgram<Partial<PageConfig>>(apiUrl(pageConfig, 'choose'), question);
+      const details = await askProgram<FolderDetails>(apiUrl('choose'), question);
       if (choice === 'separate') {
         location.assign('/');
       } else {
-        folder = desktopFolder(Object.assign(pageConfig, config));
-        for (const listener of listeners) listener(folder);
+        Object.assign(pageConfig, details);
+        for (const listener of listeners) listener(desktopFolder());
       }
       return true;
     },

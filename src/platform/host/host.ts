@@ -9,6 +9,6 @@ export interface Host {
    * `onHandOver` saves what is unsaved, and then this one steps aside.
    */
   claim(onHandOver: () => Promise<void>): Promise<void>;
-  /** What starts the read-only MCP server on this folder. Desktop only. */
-  mcpCommand?(): { command: string; args: string[] };
+  /** What starts the read-only MCP server on this folder. Desktop only, once claimed. */
+  mcpCommand?(): { command: string; args: string[] } | undefined;
 }

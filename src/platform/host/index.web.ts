@@ -1,7 +1,24 @@
+import { messageOf } from '../../domain/refusal';
 import type { Host } from './host';
 import { pageConfig } from './pageConfig';
+import { NOT_LET_IN, apiUrl, askProgram } from './program';
+import { type FolderDetails, NOT_LET_IN_PATH } from './protocol';
 import { readyStorage } from './readyStorage';
 import { becomeSoleWindow } from './soleWindow';
+
+async function learnFolderDetails() {
+  try {
+    Object.assign(pageConfig, await askProgram<FolderDetails>(apiUrl('details')));
+  } catch (error) {
+    if (messageOf(error) === NOT_LET_IN) location.replace(NOT_LET_IN_PATH);
+    throw error;
+  }
+}
+
+async function takeStorage(onHandOver: () => Promise<void>) {
+  const { tookOver } = await becomeSoleWindow(onHandOver);
+  await readyStorage(pageConfig.workspaceId, tookOver);
+}
 
 /** Puts the screens and fonts that load on demand in the cache, in case the program stops. */
 function prefetchAssets() {
@@ -15,8 +32,7 @@ export const host: Host = {
   sandboxStore: pageConfig.sandboxStore,
   mcpCommand: () => pageConfig.mcpCommand,
   async claim(onHandOver) {
-    const { tookOver } = await becomeSoleWindow(onHandOver);
-    await readyStorage(pageConfig.workspaceId, tookOver);
+    await Promise.all([learnFolderDetails(), takeStorage(onHandOver)]);
     prefetchAssets();
   },
 };

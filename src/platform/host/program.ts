@@ -1,21 +1,25 @@
 import { FolderError } from '../../sync/folder';
-import type { Failure, PageConfig } from './protocol';
+import { admission } from './admission';
+import { pageConfig } from './pageConfig';
+import type { Failure } from './protocol';
 
 const STOPPED =
   'The desktop program has stopped. This page keeps saving, and will sync when you start it again.';
 const OUT_OF_REACH = 'The desktop program cannot be reached. This page keeps saving.';
-const NOT_LET_IN =
+export const NOT_LET_IN =
   'The desktop program no longer knows this page, which keeps saving. Start it again to reconnect.';
 
-export const apiUrl = (config: PageConfig, action: string) =>
-  `/api/${config.workspaceId}/${config.folderId}/${action}`;
+/** The address of an action on the folder that the page has open now. */
+export const apiUrl = (action: string) =>
+  `/api/${pageConfig.workspaceId}/${pageConfig.folderId}/${action}`;
 
 /** Calls the desktop program and gives the body of its answer. Rejects with a FolderError. */
 export async function callProgram(url: string, body?: BodyInit): Promise<Uint8Array> {
+  const headers = { Authorization: `Bearer ${admission.pass}` };
   let response: Response;
   let bytes: Uint8Array;
   try {
-    response = await fetch(url, { method: 'POST', body });
+    response = await fetch(url, { method: 'POST', headers, body });
     bytes = new Uint8Array(await response.arrayBuffer());
   } catch {
     throw new FolderError('offline', navigator.onLine ? STOPPED : OUT_OF_REACH);
