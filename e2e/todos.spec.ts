@@ -96,3 +96,27 @@ test('a ticked row moves to Done, and the chosen view is remembered', async ({ a
   await app.restart();
   await expect(button(page, 'No date, 1')).toBeVisible();
 });
+
+test('the keyboard goes through a long list in order, and ticks only what it shows', async ({
+  app,
+  page,
+}) => {
+  const chores = Array.from({ length: 50 }, (_, index) => `Chore ${index + 1}`);
+  const box = (name: string) => page.getByRole('checkbox', { name, exact: true });
+  app.folder.write({ 'Chores.md': chores.map((text) => `- [ ] ${text}`).join('\n') });
+  await app.open('/todos');
+  await box('Chore 1').press('Space');
+  await expect(box('Chore 2')).toBeFocused();
+
+  const stepTo = async (name: string, key: string) => {
+    await expect(box(name)).toBeAttached();
+    // A row has three stops: its box, its text and its note.
+    for (let stop = 0; stop < 3; stop++) await page.keyboard.press(key);
+    await expect(box(name)).toBeFocused();
+  };
+  for (const name of chores.slice(2)) await stepTo(name, 'Tab');
+  for (const name of chores.slice(1, -1).reverse()) await stepTo(name, 'Shift+Tab');
+
+  await page.getByRole('tab', { name: 'List' }).press('ArrowRight');
+  await expect(page.getByRole('tab', { name: 'Board' })).toBeFocused();
+});

@@ -25,7 +25,7 @@ export function ListRow({ title, detail, icon, trailing, style, ...props }: Prop
           {title}
         </Text>
         {detail ? (
-          <Text variant="bodySmall" numberOfLines={2} style={{ color: colours.onSurfaceVariant }}>
+          <Text variant="bodySmall" numberOfLines={3} style={{ color: colours.onSurfaceVariant }}>
             {detail}
           </Text>
         ) : null}

@@ -1,5 +1,5 @@
 import { StyleSheet, Text } from 'react-native';
-import { radius, space, TOUCH_TARGET } from '../theme/metrics';
+import { space, TOUCH_TARGET } from '../theme/metrics';
 import { useColours } from '../theme/useColours';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -26,7 +26,7 @@ export function PillChip({ label, icon, selected, style, ...props }: Props) {
       style={[styles.chip, ground, style]}
     >
       {icon && <Icon name={icon} size={16} colour={color} />}
-      <Text numberOfLines={1} style={[styles.label, { color }]}>
+      <Text numberOfLines={2} style={[styles.label, { color }]}>
         {label}
       </Text>
     </Touchable>
@@ -43,8 +43,10 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: space.md + 2,
+    paddingVertical: space.xs,
     borderWidth: 1,
-    borderRadius: radius.pill,
+    // A pill on one line, and still clear of its words on two.
+    borderRadius: TOUCH_TARGET / 2,
   },
   label: { flexShrink: 1, fontSize: 14, fontWeight: '500' },
 });

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from './input';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../hooks/useLayout';
 import { CONTENT_WIDTH, space } from '../theme/metrics';
+import { KeyboardAwareScrollView } from './input';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { StatusBanner } from './StatusBanner';
 import { SyncNotices } from './sync/SyncNotices';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack, navigate } from '../navigation/navigationRef';
-import { space } from '../theme/metrics';
+import { FRAME_FONT_SCALE, space } from '../theme/metrics';
 import { useColours } from '../theme/useColours';
 import { IconButton } from './IconButton';
 import { SyncIndicator } from './sync/SyncIndicator';
@@ -33,14 +33,19 @@ export function ScreenHeader(props: ScreenHeaderProps) {
         {heading ?? (
           <Text
             role="heading"
-            numberOfLines={1}
+            numberOfLines={2}
+            maxFontSizeMultiplier={FRAME_FONT_SCALE}
             style={[styles.title, { color: colours.onSurface }]}
           >
             {title}
           </Text>
         )}
         {subtitle && (
-          <Text numberOfLines={1} style={[styles.subtitle, { color: colours.onSurfaceVariant }]}>
+          <Text
+            numberOfLines={1}
+            maxFontSizeMultiplier={FRAME_FONT_SCALE}
+            style={[styles.subtitle, { color: colours.onSurfaceVariant }]}
+          >
             {subtitle}
           </Text>
         )}
@@ -59,7 +64,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     borderBottomWidth: 1,
   },
-  heading: { flex: 1, minHeight: 56, justifyContent: 'center', paddingHorizontal: space.xs },
+  heading: { flex: 1, minHeight: 56, justifyContent: 'center', padding: space.xs },
   inset: { paddingLeft: space.md },
   title: { fontSize: 20, fontWeight: '700' },
   subtitle: { fontSize: 13 },

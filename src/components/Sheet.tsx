@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from './input';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FLOATING_SHADOW, radius, space } from '../theme/metrics';
+import { FLOATING_SHADOW, FRAME_FONT_SCALE, radius, space } from '../theme/metrics';
 import { useColours } from '../theme/useColours';
 import { IconButton } from './IconButton';
+import { KeyboardAvoidingView } from './input';
 import { Overlay } from './overlay/Overlay';
 
 interface Props {
@@ -34,7 +34,13 @@ export function Sheet(props: Props) {
           style={[styles.sheet, margins, { maxWidth, backgroundColor: colours.surface }]}
         >
           <View style={styles.header}>
-            <Text role="heading" aria-level={2} numberOfLines={3} style={styles.title}>
+            <Text
+              role="heading"
+              aria-level={2}
+              numberOfLines={3}
+              maxFontSizeMultiplier={FRAME_FONT_SCALE}
+              style={styles.title}
+            >
               {title}
             </Text>
             <IconButton icon="close" label="Close" onPress={onClose} />

@@ -1,6 +1,5 @@
 import type { Ref } from 'react';
 import {
-  Platform,
   Pressable,
   type PressableProps,
   type PressableStateCallbackType,
@@ -9,24 +8,12 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useColours } from '../theme/useColours';
+import { keyProps } from './keyProps';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress?: () => void;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
-}
-
-/** The key that Pressable leaves out on the web: Enter for links, Space for boxes, radios and tabs. */
-function missingKeyProps({ role, disabled, onPress }: TouchableProps) {
-  if (Platform.OS !== 'web' || disabled || !role || role === 'button') return null;
-  const key = role === 'link' ? 'Enter' : ' ';
-  return {
-    onKeyDown(event: KeyboardEvent) {
-      if (event.key !== key || event.target !== event.currentTarget) return;
-      event.preventDefault();
-      if (!event.repeat) onPress?.();
-    },
-  };
 }
 
 /** Anything that can be pressed: a button by default, shaded under a pointer or a finger. */
@@ -40,7 +27,7 @@ export function Touchable({ style, onPress, ...props }: TouchableProps) {
   return (
     <Pressable
       role="button"
-      {...missingKeyProps({ ...props, onPress })}
+      {...keyProps({ ...props, onPress })}
       {...props}
       onPress={onPress && (() => onPress())}
       style={(state) => [style, shade(state)]}

@@ -1,7 +1,7 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
-import { radius, space } from '../theme/metrics';
+import { FRAME_FONT_SCALE, radius, space } from '../theme/metrics';
 import { useColours } from '../theme/useColours';
 import { openTab } from './navigationRef';
 import { screens } from './screens';
@@ -25,7 +25,11 @@ export function TabButton({ tab, active }: { tab: TabItem; active: boolean }) {
       <View style={[styles.pill, active && { backgroundColor: colours.primaryContainer }]}>
         <Icon name={active ? tab.activeIcon : tab.icon} colour={color} />
       </View>
-      <Text numberOfLines={1} maxFontSizeMultiplier={1.5} style={[styles.label, { color }]}>
+      <Text
+        numberOfLines={1}
+        maxFontSizeMultiplier={FRAME_FONT_SCALE}
+        style={[styles.label, { color }]}
+      >
         {tab.label}
       </Text>
     </Touchable>

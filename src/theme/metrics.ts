@@ -5,6 +5,9 @@ export const radius = { sm: 8, md: 12, lg: 16, pill: 999 } as const;
 /** The least width and height of anything that can be tapped. */
 export const TOUCH_TARGET = 44;
 
+/** How far titles and labels in a fixed frame follow the system's text size. The rest follows fully. */
+export const FRAME_FONT_SCALE = 1.5;
+
 /** The widest that a column of text and rows grows. */
 export const CONTENT_WIDTH = 760;
 

@@ -4,7 +4,7 @@ import type { Habit } from '../../domain/habits/habitSchema';
 import { canChangeCheck } from '../../domain/habits/schedule';
 import { haptics } from '../../platform/haptics';
 import { setHabitCheck } from '../../store/habitsStore';
-import { radius, TOUCH_TARGET } from '../../theme/metrics';
+import { FRAME_FONT_SCALE, radius, TOUCH_TARGET } from '../../theme/metrics';
 import { useColours } from '../../theme/useColours';
 import { Touchable } from '../Touchable';
 
@@ -44,7 +44,7 @@ export function CalendarDay({ habit, day, today, checked }: Props) {
         ]}
       >
         <Text
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={FRAME_FONT_SCALE}
           style={[day === today && styles.today, { color: checked ? colours.onPrimary : ink }]}
         >
           {Number(day.slice(8))}

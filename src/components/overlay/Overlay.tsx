@@ -8,11 +8,11 @@ import {
   type ReactNode,
 } from 'react';
 import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { useScreenActive } from '../../hooks/useScreenActive';
+import { rememberFocus } from '../../platform/focus';
 import { GestureHandlerRootView } from '../input';
 import { MessageHost } from './MessageHost';
 import { addOverlay, useOpenOverlays } from './openOverlays';
-import { useScreenActive } from '../../hooks/useScreenActive';
-import { rememberFocus } from '../../platform/focus';
 
 interface Props {
   label: string;

@@ -6,6 +6,8 @@ import { useColours } from '../../theme/useColours';
 import { placeBeside, type Anchor } from './anchor';
 import { Overlay } from './Overlay';
 
+const MAX_WIDTH = 340;
+
 interface Props {
   label: string;
   anchor: Anchor;
@@ -32,7 +34,7 @@ export function Popover({ label, anchor, onClose, children }: Props) {
         style={[
           styles.panel,
           { backgroundColor: colours.surface, borderColor: colours.outlineVariant },
-          { maxWidth: Math.min(room.width, 340), maxHeight: room.height },
+          { maxWidth: Math.min(room.width, MAX_WIDTH * window.fontScale), maxHeight: room.height },
           size ? placeBeside(anchor, size, room) : styles.unmeasured,
         ]}
       >

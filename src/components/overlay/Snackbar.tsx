@@ -13,7 +13,9 @@ const MS_PER_CHARACTER = 80;
 export function Snackbar({ message: { text, action } }: { message: Message }) {
   const colours = useColours();
   const [held, setHeld] = useState(false);
-  const hold = { onFocus: () => setHeld(true), onBlur: () => setHeld(false) };
+  const hold = () => setHeld(true);
+  const release = () => setHeld(false);
+  const holding = { onFocus: hold, onHoverIn: hold, onBlur: release, onHoverOut: release };
 
   useEffect(() => {
     // On the web, the host is a live region.
@@ -31,16 +33,18 @@ export function Snackbar({ message: { text, action } }: { message: Message }) {
   };
   return (
     <View testID="snackbar" style={[styles.bar, { backgroundColor: colours.inverseSurface }]}>
-      <Text numberOfLines={5} style={[styles.text, { color: colours.inverseOnSurface }]}>
-        {text}
-      </Text>
-      {action && (
-        <Touchable {...hold} onPress={act} style={styles.action}>
-          <Text style={[styles.label, { color: colours.inversePrimary }]}>{action.label}</Text>
-        </Touchable>
-      )}
+      <View style={styles.words}>
+        <Text numberOfLines={6} style={[styles.text, { color: colours.inverseOnSurface }]}>
+          {text}
+        </Text>
+        {action && (
+          <Touchable {...holding} onPress={act} style={styles.action}>
+            <Text style={[styles.label, { color: colours.inversePrimary }]}>{action.label}</Text>
+          </Touchable>
+        )}
+      </View>
       <IconButton
-        {...hold}
+        {...holding}
         icon="close"
         label="Dismiss"
         size={18}
@@ -62,7 +66,15 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     boxShadow: FLOATING_SHADOW,
   },
-  text: { flex: 1, fontSize: 14, paddingVertical: space.sm },
+  // The action goes under the text when the two do not fit side by side.
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  text: { flexGrow: 1, flexShrink: 1, fontSize: 14, paddingVertical: space.sm },
   action: {
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { LongList } from '../../components/longList/LongList';
 import { SavedLinkDialog } from '../../components/savedLinks/SavedLinkDialog';
 import { SavedLinkRow } from '../../components/savedLinks/SavedLinkRow';
 import { Screen } from '../../components/Screen';
@@ -18,7 +18,7 @@ export function SavedLinksScreen() {
       title="Saved links"
       actions={<Button icon="plus" label="Add link" onPress={() => setAdding(true)} />}
     >
-      <FlashList
+      <LongList
         data={links}
         keyExtractor={(link) => link.id}
         renderItem={({ item }) => <SavedLinkRow link={item} />}
@@ -28,7 +28,6 @@ export function SavedLinksScreen() {
             message="No saved links yet. Add one to read later."
           />
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
       />
       {adding && <SavedLinkDialog onClose={() => setAdding(false)} />}

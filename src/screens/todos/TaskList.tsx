@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
+import { LongList } from '../../components/longList/LongList';
 import { TaskDetail } from '../../components/tasks/TaskDetail';
 import { TaskRow } from '../../components/tasks/TaskRow';
 import type { Task } from '../../domain/tasks/task';
@@ -37,13 +37,11 @@ export function TaskList() {
         {empty ? (
           <EmptyState icon="checkbox-marked-outline" message={HOW_TO} />
         ) : (
-          <FlashList
+          <LongList
             data={rows}
             keyExtractor={keyOf}
             getItemType={kindOf}
             renderItem={renderRow}
-            // Or it would scroll after a ticked row, down to Done.
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={styles.content}
           />
         )}
