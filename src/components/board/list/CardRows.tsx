@@ -21,9 +21,9 @@ import { useScrollToCard } from './useScrollToCard';
 export function CardRows({ column, view }: { column: Column; view: RefObject<View | null> }) {
   const { stage, cards } = column;
   const scroller = columnScroller(stage.id);
-  const { offsets, start, end, measure } = useCardWindow(cards, scroller);
-  const settle = useScrollToCard(cards, offsets, scroller);
   const opening = useOpening(stage.id);
+  const { offsets, start, end, measure } = useCardWindow(cards, scroller, opening !== null);
+  const settle = useScrollToCard(cards, offsets, scroller);
   const { selected, selecting, cursor } = useBoardSelection();
   const focusOn = useReveal((state) => state.focusOn);
   const detailId = usePanels((state) => state.detailId);

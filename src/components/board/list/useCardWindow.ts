@@ -8,7 +8,12 @@ import type { Scroller } from './Scroller';
 /** A card of one line and the space under it. */
 const USUAL_HEIGHT = 78;
 /** A phone's list learns of a scroll some frames late, so it draws further ahead. */
-const MAX_OVERSCAN = Platform.OS === 'web' ? 240 : 600;
+const OVERSCAN = Platform.OS === 'web' ? 240 : 600;
+/**
+ * A scroll runs off the main thread, where one pass of layout and paint for many rows is far less work
+ * than a pass for each. A drag scrolls on that thread, so it takes a row at a time and never stalls.
+ */
+const SCROLL_BATCH = 10;
 /** Under the last card, so that it can scroll clear of the snackbar. */
 export const END_SPACE = 72;
 
@@ -24,31 +29,31 @@ function offsetsIn(scroller: Scroller, rows: readonly BoardCard[]): Offsets {
   return offsets;
 }
 
-function rangeOf(offsets: Offsets, scroller: Scroller): string {
+function rangeOf(offsets: Offsets, scroller: Scroller, batch: number): string {
   const viewport = scroller.viewport || Dimensions.get('window').height;
-  const top = Math.max(
-    0,
-    Math.min(scroller.position, topOf(offsets, Infinity) + END_SPACE - viewport),
-  );
+  const top = Math.min(scroller.position, topOf(offsets, Infinity) + END_SPACE - viewport);
   // A list at rest at its top draws no more than shows, which is what a filter key waits for.
-  const overscan = Math.min(MAX_OVERSCAN, top);
-  const { start, end } = rowsBetween(offsets, top - overscan, top + viewport + overscan);
-  // A steady number of rows, so that one leaves in the same frame as another comes.
-  const steady = Math.ceil((viewport + 2 * MAX_OVERSCAN) / USUAL_HEIGHT) + 1;
-  return `${Math.max(0, Math.min(start, end - steady))} ${end}`;
+  if (top <= 0) return `0 ${rowsBetween(offsets, 0, viewport).end}`;
+
+  const needed = rowsBetween(offsets, top - OVERSCAN, top + viewport + OVERSCAN);
+  const end = Math.min(offsets.length - 1, Math.ceil(needed.end / batch) * batch);
+  // A steady number of rows, so that some leave in the same frame as others come.
+  const steady = Math.ceil((viewport + 2 * OVERSCAN) / USUAL_HEIGHT) + batch;
+  return `${Math.max(0, Math.min(needed.start, end - steady))} ${end}`;
 }
 
 /**
  * Which cards of a column to draw. They are laid out in the normal flow between two spacers, so they
  * paint in the right place at once; measuring them afterwards only refines the offsets.
  */
-export function useCardWindow(cards: readonly BoardCard[], scroller: Scroller) {
+export function useCardWindow(cards: readonly BoardCard[], scroller: Scroller, dragging: boolean) {
   const offsets = useMemo(() => offsetsIn(scroller, cards), [scroller, cards]);
   useLayoutEffect(
     () => scroller.setContent(topOf(offsets, Infinity) + END_SPACE),
     [offsets, scroller],
   );
-  const range = useSyncExternalStore(scroller.subscribe, () => rangeOf(offsets, scroller));
+  const batch = dragging ? 1 : SCROLL_BATCH;
+  const range = useSyncExternalStore(scroller.subscribe, () => rangeOf(offsets, scroller, batch));
   const [start = 0, end = 0] = range.split(' ').map(Number);
 
   function measure(taskId: string, index: number, height: number) {
