@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useKey } from '../hooks/useKey';
 import { useLayout } from '../hooks/useLayout';
 import { useColours } from '../theme/useColours';
+import { usePreloadedScreens } from './lazyScreen';
 import { linking } from './linking';
 import { navigate, navigationRef, runEarlyNavigation } from './navigationRef';
 import { StackNavigator } from './StackNavigator';
@@ -23,6 +24,7 @@ export function RootNavigator() {
     [background],
   );
 
+  usePreloadedScreens();
   useKey(({ key, command, shift, alt, inDialog }) => {
     if (!command || shift || alt || key.toLowerCase() !== 'k') return false;
     if (!inDialog) navigate('Search');

@@ -4,21 +4,16 @@ import { Touchable } from '../components/Touchable';
 import { FRAME_FONT_SCALE, radius, space } from '../theme/metrics';
 import { useColours } from '../theme/useColours';
 import { openTab } from './navigationRef';
-import { screens } from './screens';
 import type { TabItem } from './tabs';
 
 export function TabButton({ tab, active }: { tab: TabItem; active: boolean }) {
   const colours = useColours();
   const color = active ? colours.primary : colours.onSurfaceVariant;
-  // The screen's code loads while the pointer is still on its way to the click.
-  const preload = tab.name === 'Todos' ? undefined : screens[tab.name].preload;
   return (
     <Touchable
       role="tab"
       aria-label={tab.label}
       aria-selected={active}
-      onHoverIn={preload}
-      onPressIn={preload}
       onPress={() => openTab(tab.name)}
       style={styles.tab}
     >
