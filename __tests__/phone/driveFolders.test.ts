@@ -47,6 +47,7 @@ describe.each(Object.keys(folders))('the %s folder', (kind) => {
       '100% #1? é.md': bytes('día 😀\r\n'),
       'Work/2027/bom.md': bytes('\ufeffhello'),
       'attachments/a.m4a': Uint8Array.of(0, 255, 128),
+      '[Old] work/Plan [draft].md': bytes('brackets'),
       'nul.md': bytes('a\0b'),
     };
     const written = [];

@@ -1,8 +1,9 @@
 // expo-file-system over a temporary folder, as strict about missing parents as the real one.
 import * as fs from 'node:fs';
 import { tmpdir } from 'node:os';
-import { basename, dirname, join } from 'node:path';
+import { join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import { PathUtilities } from '../../../node_modules/expo-file-system/src/pathUtilities';
 
 // The space and the percent sign catch a path that is taken for a URI, or the reverse.
 export const deviceRoot = fs.mkdtempSync(join(tmpdir(), 'phone 100% '));
@@ -10,19 +11,19 @@ afterAll(() => fs.rmSync(deviceRoot, { recursive: true, force: true }));
 
 export const disk = { isFull: false };
 
+// What java.net.URI, and so Android, accepts in a path.
+const VALID_URI = /^[\w!$&'()*+,./:;=@~%-]*$/;
+
 class Item {
+  uri: string;
   path: string;
-  constructor(first, ...rest) {
-    this.path = join(first.path ?? fileURLToPath(first), ...rest);
-  }
-  get uri() {
-    return pathToFileURL(this.path).href;
+  constructor(...parts) {
+    this.uri = PathUtilities.join(...parts);
+    if (!VALID_URI.test(this.uri)) throw new Error(`Illegal character in path: ${this.uri}`);
+    this.path = fileURLToPath(this.uri);
   }
   get name() {
-    return basename(this.path);
-  }
-  get parentDirectory() {
-    return new Directory({ path: dirname(this.path) });
+    return PathUtilities.basename(this.uri);
   }
 }
 
@@ -35,7 +36,12 @@ export class Directory extends Item {
   list() {
     return fs
       .readdirSync(this.path, { withFileTypes: true })
-      .map((item) => new (item.isDirectory() ? Directory : File)(this, item.name));
+      .map(
+        (item) =>
+          new (item.isDirectory() ? Directory : File)(
+            `${this.uri.replace(/\/$/, '')}/${encodeURIComponent(item.name)}`,
+          ),
+      );
   }
 }
 
@@ -66,8 +72,8 @@ export class File extends Item {
 }
 
 export const Paths = {
-  document: new Directory({ path: deviceRoot }, 'documents'),
-  cache: new Directory({ path: deviceRoot }, 'cache'),
+  document: new Directory(pathToFileURL(deviceRoot).href, 'documents'),
+  cache: new Directory(pathToFileURL(deviceRoot).href, 'cache'),
   get availableDiskSpace() {
     return disk.isFull ? 4096 : 1e10;
   },

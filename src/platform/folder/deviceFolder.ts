@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import type { Drive, DriveItem } from './drive';
+import { uriWithin } from '../uriWithin';
+import { splitPath, type Drive, type DriveItem } from './drive';
 import { createDriveFolder } from './driveFolder';
 
 const FILES_PER_SLICE = 100;
@@ -7,6 +8,8 @@ const FILES_PER_SLICE = 100;
 /** The app's own folder on the phone. Its calls block JavaScript, so long runs pause for the UI. */
 function createDeviceDrive(): Drive {
   const top = new Directory(Paths.document, 'Notes');
+  const fileAt = (path: string) => new File(uriWithin(top, path));
+  const folderAt = (path: string) => new Directory(uriWithin(top, path));
   let sincePause = 0;
 
   async function describeItem(item: File | Directory): Promise<DriveItem> {
@@ -21,27 +24,26 @@ function createDeviceDrive(): Drive {
 
     async children(folder) {
       const items: DriveItem[] = [];
-      for (const item of new Directory(top, folder).list()) items.push(await describeItem(item));
+      for (const item of folderAt(folder).list()) items.push(await describeItem(item));
       return items;
     },
 
     async describe(path) {
-      const file = new File(top, path);
+      const file = fileAt(path);
       return file.exists ? describeItem(file) : null;
     },
 
-    read: (path) => new File(top, path).bytes(),
+    read: (path) => fileAt(path).bytes(),
 
     // Written aside and then moved, so that a crash or a full disk leaves no half file.
     async write(path, bytes) {
       const staged = new File(Paths.document, 'staged');
       staged.write(bytes);
-      const file = new File(top, path);
-      file.parentDirectory.create({ intermediates: true, idempotent: true });
-      await staged.move(file, { overwrite: true });
+      folderAt(splitPath(path).folder).create({ intermediates: true, idempotent: true });
+      await staged.move(fileAt(path), { overwrite: true });
     },
 
-    remove: async (path) => new File(top, path).delete(),
+    remove: async (path) => fileAt(path).delete(),
   };
 }
 

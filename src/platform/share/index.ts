@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { uriWithin } from '../uriWithin';
 import type { TextFile } from './share';
 
 export { copyText } from './copyText';
@@ -15,7 +16,7 @@ export async function shareFile({ name, text, mimeType }: TextFile): Promise<voi
   const folder = new Directory(Paths.cache, 'shared');
   folder.create({ idempotent: true });
   for (const earlier of folder.list()) earlier.delete();
-  const file = new File(folder, name);
+  const file = new File(uriWithin(folder, name));
   file.write(text);
   await shareAsync(file.uri, { mimeType, UTI: APPLE_TYPES[mimeType], dialogTitle: name });
 }
