@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Not MD3LightTheme or MD3DarkTheme: Paper's Babel plugin cannot map them, and bundles all of Paper.
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { darkPalette, lightPalette, type Palette } from './palette';
 
 export type Theme = MD3Theme & { colors: Palette };
@@ -9,34 +10,10 @@ const fonts = configureFonts({
   config: { letterSpacing: 0, ...Platform.select({ web: { fontFamily: 'System' } }) },
 });
 
-/** Paper's own values are tinted lavender, so every role that it paints with is replaced. */
-function themeOf(base: MD3Theme, palette: Palette): Theme {
-  const { primary, onPrimary, primaryContainer, onPrimaryContainer, surface } = palette;
-  const colors = {
-    ...base.colors,
-    ...palette,
-    onBackground: palette.onSurface,
-    secondary: primary,
-    onSecondary: onPrimary,
-    secondaryContainer: primaryContainer,
-    onSecondaryContainer: onPrimaryContainer,
-    tertiary: primary,
-    onTertiary: onPrimary,
-    tertiaryContainer: primaryContainer,
-    onTertiaryContainer: onPrimaryContainer,
-    surfaceDisabled: palette.pressed,
-    onSurfaceDisabled: palette.outline,
-    elevation: {
-      level0: 'transparent',
-      level1: surface,
-      level2: surface,
-      level3: surface,
-      level4: surface,
-      level5: surface,
-    },
-  };
-  return { ...base, colors, fonts };
+/** Of Paper, the app draws only Text. Its other parts would need their colour roles added here. */
+function themeOf(palette: Palette, dark: boolean): Theme {
+  return { ...DefaultTheme, dark, fonts, colors: { ...DefaultTheme.colors, ...palette } };
 }
 
-export const lightTheme = themeOf(MD3LightTheme, lightPalette);
-export const darkTheme = themeOf(MD3DarkTheme, darkPalette);
+export const lightTheme = themeOf(lightPalette, false);
+export const darkTheme = themeOf(darkPalette, true);
