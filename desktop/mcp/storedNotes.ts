@@ -19,22 +19,27 @@ export function toStoredNote(bytes: Uint8Array, { path, modifiedAt }: FolderEntr
   const { header, body, whole } = file;
   const { id, title } = identify(path, file);
   const updatedAt = header && whole ? header.updated : modifiedAt;
-  return {
-    ...toSearchable({ id, title, body, updatedAt }),
+  // A spread would give each note a shape of its own, and make every pass over them slower.
+  return Object.assign(toSearchable({ id, title, body, updatedAt }), {
     path,
     folder: folderOf(path),
     deleted: whole && !!header?.deleted,
     whole,
     rightName: !!header && isNamedFor(path, header.title, id),
-  };
+  });
 }
+
+const newestFirst = (a: StoredNote, b: StoredNote) =>
+  b.updatedAt - a.updatedAt || compareText(a.path, b.path);
 
 /** One note an id, newest first. A copy of a file is a note only once it has been edited. */
 export function distinctNotes(files: readonly StoredNote[]): StoredNote[] {
   const byId = new Map<string, StoredNote>();
-  const byClaim = [...files].sort(
-    (a, b) => Number(b.rightName) - Number(a.rightName) || b.updatedAt - a.updatedAt,
-  );
+  const sorted = [...files].sort(newestFirst);
+  const byClaim = [
+    ...sorted.filter((file) => file.rightName),
+    ...sorted.filter((file) => !file.rightName),
+  ];
   for (const file of byClaim) {
     const holder = byId.get(file.id);
     if (!holder) byId.set(file.id, file);
@@ -43,7 +48,5 @@ export function distinctNotes(files: readonly StoredNote[]): StoredNote[] {
       byId.set(id, { ...file, id });
     }
   }
-  return [...byId.values()]
-    .filter((note) => !note.deleted)
-    .sort((a, b) => b.updatedAt - a.updatedAt || compareText(a.path, b.path));
+  return [...byId.values()].filter((note) => !note.deleted).sort(newestFirst);
 }
