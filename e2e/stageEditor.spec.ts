@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { PLAIN_STAGE } from '../src/domain/board/stages';
 import { expectAccessible } from './support/axe';
 import { DESKTOP, expect, PHONE, test } from './support/fixtures';
 
@@ -8,14 +9,15 @@ const press = (page: Page, name: string | RegExp) =>
 const expectOrder = (page: Page, names: string[]) =>
   expect(page.getByTestId('stage-editor').getByRole('listitem')).toContainText(names);
 
-async function drag(page: Page, from: Locator, to: Locator, touch: boolean) {
+/** Picks up a handle and holds it over `to`. Resolves with the function that lets go. */
+async function hold(page: Page, from: Locator, to: Locator, touch: boolean) {
   const [start, end] = [(await from.boundingBox())!, (await to.boundingBox())!];
   const [x, y, lastY] = [start.x + 20, start.y + 20, end.y + 20];
   if (!touch) {
     await page.mouse.move(x, y);
     await page.mouse.down();
     await page.mouse.move(x, lastY, { steps: 4 });
-    return page.mouse.up();
+    return () => page.mouse.up();
   }
   const input = await page.context().newCDPSession(page);
   await input.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
@@ -23,7 +25,7 @@ async function drag(page: Page, from: Locator, to: Locator, touch: boolean) {
     type: 'touchMove',
     touchPoints: [{ x, y: lastY }],
   });
-  await input.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  return () => input.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 test('deleting a stage moves its cards to the first, down to one stage', async ({ app, page }) => {
@@ -81,7 +83,8 @@ for (const [size, device] of Object.entries({ phone: PHONE, desktop: DESKTOP }))
       await expectAccessible(page);
 
       const handles = page.getByTestId('stage-handle');
-      await drag(page, handles.nth(2), handles.nth(0), size === 'phone');
+      const drop = await hold(page, handles.nth(2), handles.nth(0), size === 'phone');
+      await drop();
       await expectOrder(page, ['Waiting', 'To do', 'Doing', 'Done']);
       await press(page, 'Move Done up');
       await expect(page.getByText('“Doing” will now complete tasks')).toBeVisible();
@@ -104,6 +107,33 @@ for (const [size, device] of Object.entries({ phone: PHONE, desktop: DESKTOP }))
       await expect(page.getByRole('radio', { name: 'amber' })).toBeChecked();
       await expect(page.getByRole('radio', { name: 'By due date' })).toBeChecked();
       await expect(page.getByRole('checkbox', { name: 'Collapsed' })).toBeChecked();
+    });
+
+    test('a stage held at the edge scrolls a list of fifty', async ({ app, page }) => {
+      const stages = Array.from({ length: 47 }, (_, index) => {
+        const rank = `a1${String(index).padStart(2, '0')}V`;
+        const value = { ...PLAIN_STAGE, name: `Step ${index + 1}`, colour: 'teal', rank };
+        return `${JSON.stringify({ kind: 'stage', key: rank, value, stamp: 1, device: 'a' })}\n`;
+      });
+      app.folder.write({ '.app/format-1': '', '.app/a/records-000001.jsonl': stages.join('') });
+      await app.open('/todos/board');
+      await press(page, 'Edit stages');
+      const editor = page.getByTestId('stage-editor');
+      const handles = editor.getByTestId('stage-handle');
+      await expect(handles).toHaveCount(50);
+
+      const below = editor.getByRole('button', { name: 'Add stage' });
+      const drop = await hold(page, handles.first(), below, size === 'phone');
+      await expect(editor.getByText('Completes tasks')).toBeInViewport({ ratio: 1 });
+      await expect
+        .poll(
+          async () =>
+            (await handles.first().boundingBox())!.y - (await handles.last().boundingBox())!.y,
+        )
+        .toBeGreaterThan(0);
+      await drop();
+      await press(page, 'Move stage');
+      await expect(editor.getByRole('listitem').last()).toContainText('To do');
     });
   });
 }

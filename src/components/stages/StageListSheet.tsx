@@ -18,8 +18,9 @@ export function StageListSheet({ onClose }: { onClose: () => void }) {
   const countOf = useCardCounts();
   const [editing, setEditing] = useState<{ stage?: Stage }>();
   const { move, question, error } = useStageMove();
-  const { lifted, handleProps, shiftOf, measureList } = useRowDrag(stages.length, (from, to) =>
-    move(stages[from]!, to),
+  const { lifted, handleProps, shiftOf, measureRows, showRow, frame, scrollProps } = useRowDrag(
+    stages.length,
+    (from, to) => move(stages[from]!, to),
   );
 
   const footer = (
@@ -36,27 +37,32 @@ export function StageListSheet({ onClose }: { onClose: () => void }) {
       footer={footer}
       onClose={onClose}
     >
-      <ScrollView scrollEnabled={lifted === null} style={styles.scroll}>
-        <Hint style={styles.hint}>
-          Moving a card into the last stage ticks its box. Choose a stage to change or delete it.
-        </Hint>
-        <View role="list" onLayout={measureList}>
-          {stages.map((stage, index) => (
-            <StageRow
-              key={stage.id}
-              stage={stage}
-              count={countOf(stage.id)}
-              first={index === 0}
-              last={index === stages.length - 1}
-              lifted={lifted === index}
-              shift={shiftOf(index)}
-              handle={handleProps(index)}
-              onEdit={() => setEditing({ stage })}
-              onStep={(step) => move(stage, index + step)}
-            />
-          ))}
-        </View>
-      </ScrollView>
+      <View ref={frame} collapsable={false} style={styles.frame}>
+        <ScrollView {...scrollProps} scrollEnabled={lifted === null} style={styles.scroll}>
+          <Hint style={styles.hint}>
+            Moving a card into the last stage ticks its box. Choose a stage to change or delete it.
+          </Hint>
+          <View role="list" onLayout={measureRows}>
+            {stages.map((stage, index) => (
+              <StageRow
+                key={stage.id}
+                stage={stage}
+                count={countOf(stage.id)}
+                first={index === 0}
+                last={index === stages.length - 1}
+                lifted={lifted === index}
+                shift={shiftOf(index)}
+                handle={handleProps(index)}
+                onEdit={() => setEditing({ stage })}
+                onStep={(step) => {
+                  move(stage, index + step);
+                  showRow(index + step);
+                }}
+              />
+            ))}
+          </View>
+        </ScrollView>
+      </View>
       <FieldError message={error} />
       {editing && <StageForm stage={editing.stage} onClose={() => setEditing(undefined)} />}
       {question}
@@ -65,6 +71,7 @@ export function StageListSheet({ onClose }: { onClose: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  scroll: { marginHorizontal: -space.sm, paddingHorizontal: space.xs },
+  frame: { flexShrink: 1, marginHorizontal: -space.sm },
+  scroll: { paddingHorizontal: space.xs },
   hint: { paddingHorizontal: space.xs, paddingBottom: space.md },
 });

@@ -1,6 +1,7 @@
-import { useRef, useState } from 'react';
-import type { GestureResponderEvent, LayoutChangeEvent, ViewProps } from 'react-native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { LayoutChangeEvent, ViewProps } from 'react-native';
 import { haptics } from '../../platform/haptics';
+import { useEdgeScroll } from './useEdgeScroll';
 
 interface Drag {
   from: number;
@@ -10,32 +11,51 @@ interface Drag {
   height: number;
 }
 
+/** A row picked up beside an edge scrolls nothing until it has moved this far. */
+const INTENT = 8;
+
 /** Reorders a short list of equally tall rows by a handle on each. */
 export function useRowDrag(count: number, onDrop: (from: number, to: number) => void) {
   const [drag, setDrag] = useState<Drag | null>(null);
-  const rowHeight = useRef(1);
-  const startY = useRef(0);
+  const rows = useRef({ top: 0, height: 1 });
+  const start = useRef({ y: 0, scrolled: 0 });
+  /** Null until the drag has moved. */
+  const pointerY = useRef<number>(null);
+  const dragging = drag !== null;
+  const { scroller, frame } = useEdgeScroll(dragging, pointerY);
 
-  const dragAt = (from: number, event: GestureResponderEvent): Drag => {
-    const height = rowHeight.current;
-    const moved = event.nativeEvent.pageY - startY.current;
+  const dragFrom = (from: number): Drag => {
+    const { height } = rows.current;
+    const { y, scrolled } = start.current;
+    const moved = (pointerY.current ?? y) - y + scroller.position - scrolled;
     const offset = Math.max(-from * height, Math.min(moved, (count - 1 - from) * height));
     return { from, to: from + Math.round(offset / height), offset, height };
   };
 
+  const followScroll = useEffectEvent(() => setDrag((held) => held && dragFrom(held.from)));
+  useEffect(
+    () => (dragging ? scroller.subscribe(() => followScroll()) : undefined),
+    [dragging, scroller],
+  );
+
   const handleProps = (index: number): ViewProps => ({
     onStartShouldSetResponder: () => true,
     onResponderTerminationRequest: () => false,
-    onResponderGrant: (event) => {
-      startY.current = event.nativeEvent.pageY;
+    onResponderGrant: ({ nativeEvent: { pageY } }) => {
+      start.current = { y: pageY, scrolled: scroller.position };
+      pointerY.current = null;
       haptics.lift();
-      setDrag(dragAt(index, event));
+      setDrag(dragFrom(index));
       // Keeps Android's scroll view from taking the touch.
       return true;
     },
-    onResponderMove: (event) => setDrag(dragAt(index, event)),
-    onResponderRelease: (event) => {
-      const { to } = dragAt(index, event);
+    onResponderMove: ({ nativeEvent: { pageY } }) => {
+      if (pointerY.current === null && Math.abs(pageY - start.current.y) < INTENT) return;
+      pointerY.current = pageY;
+      setDrag(dragFrom(index));
+    },
+    onResponderRelease: () => {
+      const { to } = dragFrom(index);
       setDrag(null);
       if (to !== index) onDrop(index, to);
     },
@@ -50,9 +70,16 @@ export function useRowDrag(count: number, onDrop: (from: number, to: number) => 
     return index >= drag.to ? drag.height : 0;
   };
 
-  const measureList = (event: LayoutChangeEvent) => {
-    rowHeight.current = event.nativeEvent.layout.height / count;
+  const measureRows = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    rows.current = { top: layout.y, height: layout.height / count };
+    scroller.setContent(layout.y + layout.height);
   };
 
-  return { lifted: drag?.from ?? null, handleProps, shiftOf, measureList };
+  const showRow = (index: number) => {
+    const { top, height } = rows.current;
+    scroller.show(top + index * height, top + (index + 1) * height);
+  };
+
+  const lifted = drag?.from ?? null;
+  return { lifted, handleProps, shiftOf, measureRows, showRow, frame, scrollProps: scroller.props };
 }
