@@ -34,6 +34,11 @@ test('a purchase unlocks the hand-off, which carries the task and its lines', as
   await expect(sheet).toBeHidden();
   await press('Hand off');
   await expect(sheet.getByLabel('Instructions')).toHaveValue('Draft a list');
+  await app.restart();
+  await press('Plan picnic');
+  await press('Hand off');
+  await expect(sheet.getByLabel('Instructions')).toHaveValue('Draft a list');
+  await expect(sheet.getByRole('radio', { name: 'Gemini' })).toBeChecked();
 
   await page.context().setOffline(true);
   await press('Send');

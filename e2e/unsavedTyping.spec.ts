@@ -8,3 +8,16 @@ test('a rewording in task detail survives closing the page before it is saved', 
   await app.restart();
   await expect.poll(() => app.folder.read('Home.md')).toContain('- [ ] Fix the kitchen tap');
 });
+
+test('a sub-task that was typed but not added is added at the next launch, once', async ({
+  app,
+}) => {
+  app.folder.write({ 'Home.md': '- [ ] Fix tap\nEnd' });
+  await app.open('/todos');
+  await app.page.getByRole('button', { name: 'Fix tap' }).click();
+  await app.page.getByLabel('Add a sub-task').fill('Buy washer');
+  await app.restart();
+  await expect.poll(() => app.folder.read('Home.md')).toContain('tap\n  - [ ] Buy washer\nEnd');
+  await app.restart();
+  await expect(app.page.getByTestId('task-row')).toHaveText([/Fix tap/, /Buy washer/]);
+});

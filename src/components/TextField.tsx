@@ -1,5 +1,12 @@
 import { useId, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputProps,
+  type TextStyle,
+} from 'react-native';
 import { Text } from 'react-native-paper';
 import { radius, space } from '../theme/metrics';
 import { useColours } from '../theme/useColours';
@@ -35,12 +42,15 @@ export function TextField({ label, hideLabel, error, style, ...props }: Props) {
         aria-describedby={error ? errorId : undefined}
         placeholderTextColor={colours.outline}
         {...props}
-        style={[styles.input, props.multiline && styles.multiline, paint, style]}
+        style={[styles.input, props.multiline && [styles.multiline, grows], paint, style]}
       />
       <FieldError id={errorId} message={error} />
     </View>
   );
 }
+
+// A phone's field grows with its text by itself.
+const grows = Platform.OS === 'web' && ({ fieldSizing: 'content' } as TextStyle);
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
@@ -52,5 +62,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.sm,
   },
-  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  multiline: { minHeight: 96, maxHeight: 240, lineHeight: 22, textAlignVertical: 'top' },
 });

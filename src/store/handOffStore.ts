@@ -1,23 +1,16 @@
 import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
 import type { AssistantId } from '../domain/handOff/assistants';
+import { preferences } from '../platform/preferences';
 
-interface HandOffState {
-  assistant: AssistantId;
-  /** By task id, so that closing the sheet loses no typing. */
-  instructions: Readonly<Record<string, string>>;
-}
-
-export const useHandOffStore = create<HandOffState>(() => ({
-  assistant: 'claude',
-  instructions: {},
-}));
+/** The assistant that was chosen last. */
+export const useHandOffStore = create<{ assistant: AssistantId }>()(
+  persist(() => ({ assistant: 'claude' as AssistantId }), {
+    name: 'hand-off',
+    storage: createJSONStorage(() => preferences),
+  }),
+);
 
 export function chooseAssistant(assistant: AssistantId): void {
   useHandOffStore.setState({ assistant });
-}
-
-export function typeInstructions(taskId: string, text: string): void {
-  useHandOffStore.setState((state) => ({
-    instructions: { ...state.instructions, [taskId]: text },
-  }));
 }

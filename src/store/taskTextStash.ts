@@ -1,29 +1,41 @@
-import { preferences } from '../platform/preferences';
+import type { Task } from '../domain/tasks/task';
+import { addSubtask } from '../workspace/board/addTasks';
 import { setTaskText } from '../workspace/board/taskActions';
+import { tasksOfNote } from '../workspace/cards';
 import { reportFailure, workspace } from './session';
+import { keepUnsentText, readUnsentTexts, reportUnsaved } from './unsentText';
 
-const STASH = 'unsaved-task-text';
+/** Where one of a task's fields keeps its unsent text. */
+export const taskFieldKey = (field: 'text' | 'subtask' | 'instructions', taskId: string) =>
+  `task/${field}/${taskId}`;
 
-interface StashedText {
-  taskId: string;
-  /** The task's text when this was typed. If it has changed since, that change is the newer. */
-  was: string;
-  text: string;
+/** True when the app ended after saving the sub-task, but before forgetting its text. */
+const hasSubtask = ({ id, noteId }: Task, text: string) =>
+  tasksOfNote(workspace, noteId).some((each) => each.parentId === id && each.text === text.trim());
+
+/** A task that was cut may yet be pasted. */
+const mayReturn = (taskId: string) =>
+  [...workspace.vanished.values()].some(({ task }) => task.id === taskId);
+
+async function save(field: string | undefined, taskId: string, text: string): Promise<unknown> {
+  if (field === 'text') return setTaskText(workspace, taskId, text);
+  const task = workspace.tasks.get(taskId);
+  if (field === 'subtask' && !(task && hasSubtask(task, text))) {
+    return addSubtask(workspace, taskId, text);
+  }
 }
 
-/** Sets a rewording aside until the returned function is called, in case the app ends first. */
-export function stashTaskText(stashed: StashedText): () => void {
-  preferences.setItem(STASH, JSON.stringify(stashed)).catch(reportFailure);
-  return () => void preferences.removeItem(STASH).catch(reportFailure);
-}
-
+/** Saves what closing task detail would have saved. Instructions stay for as long as their task. */
 async function recover(): Promise<void> {
-  const stash = await preferences.getItem(STASH);
-  if (!stash) return;
-  const { taskId, was, text }: StashedText = JSON.parse(stash);
+  const texts = await readUnsentTexts();
   await workspace.ready;
-  if (workspace.tasks.get(taskId)?.text === was) await setTaskText(workspace, taskId, text);
-  await preferences.removeItem(STASH);
+  for (const [key, text] of texts) {
+    const [subject, field, taskId = ''] = key.split('/');
+    if (subject !== 'task') continue;
+    if (field === 'instructions' && (workspace.tasks.has(taskId) || mayReturn(taskId))) continue;
+    if (text.trim()) await save(field, taskId, text).catch((error) => reportUnsaved(error, text));
+    keepUnsentText(key, '');
+  }
 }
 
 recover().catch((error) => workspace.status.loaded && reportFailure(error));

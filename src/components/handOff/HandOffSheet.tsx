@@ -6,8 +6,10 @@ import { composePrompt } from '../../domain/handOff/prompt';
 import { messageOf } from '../../domain/refusal';
 import type { Task } from '../../domain/tasks/task';
 import { terminal } from '../../platform/terminal';
-import { chooseAssistant, typeInstructions, useHandOffStore } from '../../store/handOffStore';
+import { chooseAssistant, useHandOffStore } from '../../store/handOffStore';
 import { useNote } from '../../store/notesStore';
+import { taskFieldKey } from '../../store/taskTextStash';
+import { keepUnsentText, useUnsentText } from '../../store/unsentText';
 import { radius, space } from '../../theme/metrics';
 import { useColours } from '../../theme/useColours';
 import { Button } from '../Button';
@@ -25,9 +27,11 @@ const CHOICES = ASSISTANT_IDS.map((value) => ({ value, label: ASSISTANTS[value].
 export function HandOffSheet({ task, onClose }: { task: Task; onClose: () => void }) {
   const colours = useColours();
   const assistant = useHandOffStore((state) => state.assistant);
-  const instructions = useHandOffStore((state) => state.instructions[task.id] ?? '');
+  const instructionsKey = taskFieldKey('instructions', task.id);
+  const instructions = useUnsentText(instructionsKey);
   const noteTitle = useNote(task.noteId)?.title ?? '';
   const nested = useNestedLines(task);
+  // It speaks of the prompt as it was, so any change clears it.
   const [outcome, setOutcome] = useState<{ done?: string; error?: string }>({});
   const childText = nested?.childText ?? '';
   const prompt = composePrompt({ text: task.text, childText, noteTitle, instructions });
@@ -45,7 +49,11 @@ export function HandOffSheet({ task, onClose }: { task: Task; onClose: () => voi
       {(outcome.done ?? outcome.error) && (
         <View style={styles.outcome}>
           <FieldError message={outcome.error} />
-          {outcome.done && <Text role="alert">{outcome.done}</Text>}
+          {outcome.done && (
+            <Text role="alert" variant="labelLarge">
+              {outcome.done}
+            </Text>
+          )}
         </View>
       )}
       <Button label="Copy" {...pressFor(copyPrompt)} />
@@ -65,14 +73,20 @@ export function HandOffSheet({ task, onClose }: { task: Task; onClose: () => voi
         label="Assistant"
         options={CHOICES}
         value={assistant}
-        onChange={chooseAssistant}
+        onChange={(next) => {
+          chooseAssistant(next);
+          setOutcome({});
+        }}
       />
       <TextField
         label="Instructions"
         placeholder="What should it do with this task?"
         multiline
         value={instructions}
-        onChangeText={(text) => typeInstructions(task.id, text)}
+        onChangeText={(text) => {
+          keepUnsentText(instructionsKey, text);
+          setOutcome({});
+        }}
       />
       <View style={styles.field}>
         <Text variant="labelLarge">Preview</Text>

@@ -1,5 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { useRef } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { addSubtask } from '../../../store/boardActions';
+import { taskFieldKey } from '../../../store/taskTextStash';
 import { space } from '../../../theme/metrics';
 import { Button } from '../../Button';
 import { TextField } from '../../TextField';
@@ -7,13 +9,16 @@ import { useSavedField } from './useSavedField';
 
 /** Adds sub-tasks one after another. Text that is left in it is added on close. */
 export function SubtaskField({ parentId }: { parentId: string }) {
-  const { typed, error, type, finish } = useSavedField(async (text) => {
+  const field = useRef<TextInput>(null);
+  const key = taskFieldKey('subtask', parentId);
+  const { typed, error, type, finish } = useSavedField(key, async (text) => {
     if (text.trim()) await addSubtask(parentId, text);
   });
   return (
     <View style={styles.row}>
       <View style={styles.field}>
         <TextField
+          ref={field}
           label="Add a sub-task"
           hideLabel
           placeholder="Add a sub-task"
@@ -29,7 +34,10 @@ export function SubtaskField({ parentId }: { parentId: string }) {
       <Button
         label="Add"
         disabled={!typed?.trim()}
-        onPress={() => void finish()}
+        onPress={() => {
+          field.current?.focus();
+          void finish();
+        }}
         style={styles.add}
       />
     </View>

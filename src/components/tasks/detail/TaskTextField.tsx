@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
-import { AppState, Platform, StyleSheet, View, type TextStyle } from 'react-native';
+import { AppState, StyleSheet, View } from 'react-native';
 import type { Task } from '../../../domain/tasks/task';
 import { setTaskText } from '../../../store/boardActions';
-import { stashTaskText } from '../../../store/taskTextStash';
+import { taskFieldKey } from '../../../store/taskTextStash';
 import { space } from '../../../theme/metrics';
 import { TextField } from '../../TextField';
 import { TaskTickBox } from '../TaskTickBox';
@@ -12,7 +12,10 @@ import { useSavedField } from './useSavedField';
 const AUTOSAVE_MS = 1000;
 
 export function TaskTextField({ task }: { task: Task }) {
-  const { typed, error, type, flush, finish } = useSavedField((text) => setTaskText(task.id, text));
+  const { typed, error, type, flush, finish } = useSavedField(
+    taskFieldKey('text', task.id),
+    (text) => setTaskText(task.id, text),
+  );
 
   const autosave = useEffectEvent(() => void flush());
   useEffect(() => {
@@ -25,12 +28,6 @@ export function TaskTextField({ task }: { task: Task }) {
       leaving.remove();
     };
   }, [typed]);
-
-  useEffect(
-    () =>
-      typed?.trim() ? stashTaskText({ taskId: task.id, was: task.text, text: typed }) : undefined,
-    [typed, task.id, task.text],
-  );
 
   return (
     <View style={styles.row}>
@@ -46,7 +43,7 @@ export function TaskTextField({ task }: { task: Task }) {
           returnKeyType="done"
           value={typed ?? task.text}
           error={error}
-          style={[styles.input, grows]}
+          style={styles.input}
           onChangeText={type}
           onSubmitEditing={() => void flush()}
           onBlur={() => void finish()}
@@ -57,11 +54,8 @@ export function TaskTextField({ task }: { task: Task }) {
   );
 }
 
-// A phone's field grows with its text by itself.
-const grows = Platform.OS === 'web' && ({ fieldSizing: 'content' } as TextStyle);
-
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', marginLeft: -space.md },
-  input: { minHeight: 48, maxHeight: 240 },
+  input: { minHeight: 48 },
   field: { flex: 1, gap: space.sm },
 });

@@ -1,13 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
 import { messageOf } from '../../../domain/refusal';
-import { copyText } from '../../../platform/share/copyText';
-import { showMessage } from '../../../store/messages';
+import { keepUnsentText, reportUnsaved } from '../../../store/unsentText';
 
 /**
  * A field whose typing reaches `save` at the latest when the field goes away. A refusal shows in
  * place, or, once the field has gone, in the snackbar with a way to get the text back.
+ * Until then the text is kept under `key`, in case the app ends first.
  */
-export function useSavedField(save: (text: string) => Promise<unknown>) {
+export function useSavedField(key: string, save: (text: string) => Promise<unknown>) {
   /** Null while nothing has been typed since the last `finish`. */
   const [typed, setTyped] = useState<string | null>(null);
   const [error, setError] = useState<string>();
@@ -16,15 +16,18 @@ export function useSavedField(save: (text: string) => Promise<unknown>) {
 
   const flush = async (): Promise<boolean> => {
     const text = unsaved.current;
+    if (text === null) return true;
     unsaved.current = null;
     try {
-      if (text !== null) await save(text);
+      await save(text);
+      keepUnsentText(key, unsaved.current ?? '');
       return true;
     } catch (failure) {
       unsaved.current ??= text;
       if (mounted.current) setError(messageOf(failure));
-      else if (text?.trim()) {
-        showMessage(messageOf(failure), { label: 'Copy text', run: () => void copyText(text) });
+      else {
+        if (text.trim()) reportUnsaved(failure, text);
+        keepUnsentText(key, '');
       }
       return false;
     }
@@ -44,6 +47,7 @@ export function useSavedField(save: (text: string) => Promise<unknown>) {
 
   const type = (text: string) => {
     unsaved.current = text;
+    keepUnsentText(key, text);
     setTyped(text);
     setError(undefined);
   };
