@@ -17,7 +17,7 @@ test('ticking on Today rewrites the line, moves the task to Done, and can be und
   });
   await app.open('/');
   const rows = page.getByTestId('task-row').filter({ visible: true });
-  await expect(rows).toHaveText([/Pay rent/, /Return books/]);
+  await expect(rows).toHaveText([/Return books/, /Pay rent/]);
 
   await rows.getByText('Return books').tap();
   await expect(rows).toHaveCount(1);

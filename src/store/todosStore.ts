@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 import { compareText } from '../domain/board/rank';
+import type { Day } from '../domain/dates/day';
+import type { Note } from '../domain/notes/note';
 import type { Task } from '../domain/tasks/task';
 import { preferences } from '../platform/preferences';
 import { reportFailure, workspace } from './session';
@@ -28,9 +30,13 @@ export function chooseMode(mode: TodosMode): void {
   preferences.setItem(MODE, mode).catch(reportFailure);
 }
 
-/** Every task, newest note first and in line order, so that editing a note moves no row. */
-export function tasksInReadingOrder(): Task[] {
-  const notes = [...workspace.notes.values()];
+/** Newest note first and in line order, so that editing a note moves no row. */
+function tasksOf(noteIds: Iterable<string>): Task[] {
+  const notes: Note[] = [];
+  for (const id of noteIds) {
+    const note = workspace.notes.get(id);
+    if (note) notes.push(note);
+  }
   notes.sort((a, b) => b.createdAt - a.createdAt || compareText(a.title, b.title));
   const tasks: Task[] = [];
   for (const note of notes) {
@@ -40,4 +46,14 @@ export function tasksInReadingOrder(): Task[] {
     }
   }
   return tasks;
+}
+
+export const allTasks = () => tasksOf(workspace.taskIdsByNote.keys());
+
+/** The open tasks that are due on a day or before it, in the order of `allTasks`. */
+export function tasksDueBy(day: Day): Task[] {
+  const isDue = ({ done, dueDate }: Task) => !done && dueDate !== null && dueDate <= day;
+  const noteIds = new Set<string>();
+  workspace.tasks.forEach((task) => isDue(task) && noteIds.add(task.noteId));
+  return tasksOf(noteIds).filter(isDue);
 }

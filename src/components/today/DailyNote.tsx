@@ -6,6 +6,7 @@ import { useScreenActive } from '../../hooks/useScreenActive';
 import { openNote } from '../../navigation/navigationRef';
 import { ensureDailyNote, useNotesStore } from '../../store/notesStore';
 import { space } from '../../theme/metrics';
+import { AttachmentStrip } from '../attachments/AttachmentStrip';
 import { Button } from '../Button';
 import { CardSurface } from '../CardSurface';
 import { NoteBodyEditor } from '../editor/NoteBodyEditor';
@@ -42,6 +43,9 @@ export function DailyNote({ today }: { today: Day }) {
       >
         {open && <NoteBodyEditor noteId={noteId} />}
       </CardSurface>
+      <View style={styles.attachments}>
+        <AttachmentStrip noteId={noteId} />
+      </View>
       {day !== today && <Button label="Start today’s note" onPress={moveOn} />}
     </View>
   );
@@ -57,5 +61,7 @@ const styles = StyleSheet.create({
     marginRight: -space.xs,
     zIndex: 1,
   },
+  // The strip brings its own margins.
+  attachments: { marginHorizontal: -space.lg },
   label: { flex: 1 },
 });

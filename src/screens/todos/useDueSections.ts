@@ -4,7 +4,7 @@ import type { Task } from '../../domain/tasks/task';
 import { useToday } from '../../hooks/useToday';
 import { useWhileActive } from '../../hooks/useWhileActive';
 import { useTasksStore } from '../../store/tasksStore';
-import { tasksInReadingOrder } from '../../store/todosStore';
+import { allTasks } from '../../store/todosStore';
 
 export interface Section {
   group: DueGroup;
@@ -17,7 +17,7 @@ const latestFirst = (a: Task, b: Task) => (b.card.completedAt ?? 0) - (a.card.co
 /** The list's rows: each section's heading, followed by its tasks while it is open. */
 export function useDueSections() {
   const today = useToday();
-  const all = useWhileActive(useTasksStore, tasksInReadingOrder);
+  const all = useWhileActive(useTasksStore, allTasks);
   const [closed, setClosed] = useState<Partial<Record<DueGroup, boolean>>>({ Done: true });
   const groups = useMemo(() => groupByDue(all, today), [all, today]);
 
