@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { press, renderApp } from '../support/renderApp';
 
-test('a habit is made, checked, archived and tracked again', async () => {
+test('a habit is made, checked, archived, tracked again, deleted and brought back', async () => {
   await renderApp();
   await press('tab', 'Habits');
   await screen.findByText('Add a routine to track.');
@@ -20,5 +20,12 @@ test('a habit is made, checked, archived and tracked again', async () => {
   await screen.findByText('Archived');
   await press('button', 'Track again');
   await press('button', 'Back');
+  expect(await screen.findByRole('checkbox', { name: 'Stretch' })).toBeChecked();
+
+  await press('button', 'Stretch, 1 day streak');
+  await press('button', 'Delete habit');
+  await press('button', 'Delete');
+  await screen.findByText('Add a routine to track.');
+  await press('button', 'Undo');
   expect(await screen.findByRole('checkbox', { name: 'Stretch' })).toBeChecked();
 });

@@ -17,3 +17,10 @@ function currentLayout(): Layout {
 export function useLayout(): Layout {
   return useSyncExternalStore(subscribe, currentLayout);
 }
+
+const isTextLarge = () => Dimensions.get('window').fontScale > 1.3;
+
+/** True when the system's text size calls for stacking what otherwise sits side by side. */
+export function useLargeText(): boolean {
+  return useSyncExternalStore(subscribe, isTextLarge);
+}

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 import { checksByHabit, NO_CHECKS, type Checks } from '../domain/habits/checks';
 import type { Habit } from '../domain/habits/habitSchema';
 import * as habits from '../workspace/habits';
+import { showMessage } from './messages';
 import { action, onChange, request, workspace } from './session';
 
 function readHabits() {
@@ -40,3 +41,10 @@ export function useHabitChecks(id: string): Checks {
 export const saveHabit = request(habits.saveHabit);
 export const setHabitArchived = action(habits.setHabitArchived);
 export const setHabitCheck = action(habits.setHabitCheck);
+
+const putBack = action(habits.setHabit);
+
+export const deleteHabit = action(async (ws, { id, ...fields }: Habit) => {
+  await habits.setHabit(ws, id, null);
+  showMessage('Habit deleted', { label: 'Undo', run: () => putBack(id, fields) });
+});

@@ -38,6 +38,11 @@ export function setHabitArchived(ws: Workspace, id: string, archived: boolean): 
   return transact(ws, [], (tx) => putRecord(tx, 'habit', id, { ...habitOf(ws, id), archived }));
 }
 
+/** Deletes a habit with null, and puts it back with its fields. Its checks stay, for that. */
+export function setHabit(ws: Workspace, id: string, habit: HabitFields | null): Promise<void> {
+  return transact(ws, [], (tx) => putRecord(tx, 'habit', id, habit));
+}
+
 export function setHabitCheck(ws: Workspace, id: string, day: Day, checked: boolean) {
   return transact(ws, [], (tx) => {
     const habit = habitOf(ws, id);

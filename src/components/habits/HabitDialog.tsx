@@ -4,11 +4,12 @@ import { habitFormSchema } from '../../domain/habits/habitFormSchema';
 import type { Habit } from '../../domain/habits/habitSchema';
 import { EVERY_DAY, WEEKDAY_NAMES } from '../../domain/habits/schedule';
 import { useForm } from '../../hooks/useForm';
+import { useLargeText } from '../../hooks/useLayout';
 import { saveHabit } from '../../store/habitsStore';
 import { space } from '../../theme/metrics';
-import { useColours } from '../../theme/useColours';
 import { FieldError } from '../FieldError';
 import { FormSheet } from '../FormSheet';
+import { Hint } from '../Hint';
 import { PillChip } from '../PillChip';
 import { TextField } from '../TextField';
 
@@ -19,7 +20,7 @@ interface Props {
 }
 
 export function HabitDialog({ habit, onClose }: Props) {
-  const muted = { color: useColours().onSurfaceVariant };
+  const large = useLargeText();
   const initial = {
     name: habit?.name ?? '',
     weekdays: habit?.schedules.at(-1)?.weekdays ?? EVERY_DAY,
@@ -54,16 +55,12 @@ export function HabitDialog({ habit, onClose }: Props) {
               aria-label={day}
               selected={weekdays.includes(index + 1)}
               onPress={() => toggle(index + 1)}
-              style={styles.day}
+              style={!large && styles.day}
             />
           ))}
         </View>
         <FieldError message={form.errors.weekdays} />
-        {habit && (
-          <Text variant="bodySmall" style={muted}>
-            A new schedule starts today. Past streaks stay as they are.
-          </Text>
-        )}
+        {habit && <Hint>A new schedule starts today. Past streaks stay as they are.</Hint>}
       </View>
     </FormSheet>
   );

@@ -1,11 +1,12 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { type Day } from '../../domain/dates/day';
+import type { Day } from '../../domain/dates/day';
 import { isChecked } from '../../domain/habits/checks';
 import type { Habit } from '../../domain/habits/habitSchema';
 import { describeWeekdays, isScheduled, weekdaysOn } from '../../domain/habits/schedule';
 import { currentStreak, describeStreak } from '../../domain/habits/streaks';
+import { useLargeText } from '../../hooks/useLayout';
 import { navigate } from '../../navigation/navigationRef';
 import { haptics } from '../../platform/haptics';
 import { setHabitCheck, useHabitChecks } from '../../store/habitsStore';
@@ -18,6 +19,7 @@ import { Touchable } from '../Touchable';
 
 export const HabitRow = memo(function HabitRow({ habit, today }: { habit: Habit; today: Day }) {
   const colours = useColours();
+  const large = useLargeText();
   const checks = useHabitChecks(habit.id);
   const streak = useMemo(() => currentStreak(habit, checks, today), [habit, checks, today]);
   const rest = isScheduled(habit, today) ? '' : ' · Not today';
@@ -37,9 +39,9 @@ export const HabitRow = memo(function HabitRow({ habit, today }: { habit: Habit;
       <Touchable
         aria-label={`${habit.name}, ${streak} day streak`}
         onPress={() => navigate('Habit', { id: habit.id })}
-        style={styles.body}
+        style={[styles.body, large && styles.stacked]}
       >
-        <View style={styles.words}>
+        <View style={!large && styles.words}>
           <Text variant="bodyLarge">{habit.name}</Text>
           <Text variant="bodySmall" style={{ color: colours.onSurfaceVariant }}>
             {describeWeekdays(weekdaysOn(habit, today)) + rest}
@@ -68,6 +70,7 @@ const styles = StyleSheet.create({
     paddingRight: space.md,
     borderRadius: radius.md,
   },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   words: { flex: 1 },
   streak: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

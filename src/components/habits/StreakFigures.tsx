@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { describeStreak } from '../../domain/habits/streaks';
+import { useLargeText } from '../../hooks/useLayout';
 import { space } from '../../theme/metrics';
 import { useColours } from '../../theme/useColours';
 import { CardSurface } from '../CardSurface';
@@ -8,14 +9,15 @@ import { Hint } from '../Hint';
 
 export function StreakFigures({ current, longest }: { current: number; longest: number }) {
   const colours = useColours();
+  const sideBySide = !useLargeText();
   const figures = [
     { id: 'current-streak', label: 'Current streak', days: current, color: colours.primary },
     { id: 'longest-streak', label: 'Longest streak', days: longest, color: colours.onSurface },
   ];
   return (
-    <View style={styles.row}>
+    <View style={[styles.figures, sideBySide && styles.row]}>
       {figures.map(({ id, label, days, color }) => (
-        <CardSurface key={id} accessible style={styles.figure}>
+        <CardSurface key={id} accessible style={[styles.figure, sideBySide && styles.half]}>
           <Hint>{label}</Hint>
           <Text testID={id} variant="headlineMedium" style={[styles.days, { color }]}>
             {describeStreak(days)}
@@ -27,7 +29,9 @@ export function StreakFigures({ current, longest }: { current: number; longest: 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.sm },
-  figure: { flex: 1, padding: space.lg },
+  figures: { gap: space.sm },
+  row: { flexDirection: 'row' },
+  half: { flex: 1 },
+  figure: { padding: space.lg },
   days: { fontWeight: '700' },
 });

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
 import { CardSurface } from '../../components/CardSurface';
 import { EmptyState } from '../../components/EmptyState';
 import { CheckCalendar } from '../../components/habits/CheckCalendar';
+import { HabitActions } from '../../components/habits/HabitActions';
 import { HabitDialog } from '../../components/habits/HabitDialog';
 import { StreakFigures } from '../../components/habits/StreakFigures';
 import { TrendChart } from '../../components/habits/TrendChart';
@@ -16,7 +16,7 @@ import { currentStreak, longestStreak } from '../../domain/habits/streaks';
 import { CHART_WEEKS, weeklyRates } from '../../domain/habits/weeklyRates';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
-import { setHabitArchived, useHabit, useHabitChecks } from '../../store/habitsStore';
+import { useHabit, useHabitChecks } from '../../store/habitsStore';
 import { space } from '../../theme/metrics';
 
 export function HabitScreen({ route }: ScreenProps<'Habit'>) {
@@ -57,13 +57,7 @@ export function HabitScreen({ route }: ScreenProps<'Habit'>) {
           <Hint>You can change today and the {CHECK_WINDOW_DAYS} days before it.</Hint>
         )}
       </Section>
-      <Button
-        kind="tonal"
-        icon={habit.archived ? 'archive-arrow-up-outline' : 'archive-outline'}
-        label={habit.archived ? 'Track again' : 'Archive'}
-        onPress={() => setHabitArchived(id, !habit.archived)}
-        style={styles.archive}
-      />
+      <HabitActions habit={habit} />
       {editing && <HabitDialog habit={habit} onClose={() => setEditing(false)} />}
     </Screen>
   );
@@ -71,5 +65,4 @@ export function HabitScreen({ route }: ScreenProps<'Habit'>) {
 
 const styles = StyleSheet.create({
   calendar: { padding: space.xs },
-  archive: { alignSelf: 'flex-start' },
 });
