@@ -5,6 +5,7 @@ import { host } from '../../platform/host';
 import { copyText } from '../../platform/share';
 import { showMessage } from '../../store/messages';
 import { useSyncStore } from '../../store/syncStore';
+import { CODE_FONT_FAMILY } from '../../theme/fonts';
 import { radius, space } from '../../theme/metrics';
 import { useColours } from '../../theme/useColours';
 import { Button } from '../Button';
@@ -50,6 +51,11 @@ export function ClaudeDesktopSetting() {
 }
 
 const styles = StyleSheet.create({
-  config: { fontFamily: 'monospace', fontSize: 12, padding: space.md, borderRadius: radius.sm },
+  config: {
+    fontFamily: CODE_FONT_FAMILY,
+    fontSize: 12,
+    padding: space.md,
+    borderRadius: radius.sm,
+  },
   copy: { alignSelf: 'flex-start' },
 });

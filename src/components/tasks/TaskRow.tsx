@@ -1,7 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import type { Task } from '../../domain/tasks/task';
-import { useOpenNote } from '../../hooks/useOpenNote';
+import { useLargeText } from '../../hooks/useLayout';
+import { openNote } from '../../navigation/navigationRef';
 import { useNotesStore } from '../../store/notesStore';
 import { radius, space, TOUCH_TARGET } from '../../theme/metrics';
 import { useColours } from '../../theme/useColours';
@@ -22,7 +23,7 @@ interface Props {
 /** A task in a list: its box, text and due date, and its note's title, which opens that line. */
 export const TaskRow = memo(function TaskRow({ task, onPress = toggleTask, selected }: Props) {
   const { primary } = useColours();
-  const openNote = useOpenNote();
+  const large = useLargeText();
   const title = useNotesStore((state) => state.notes.get(task.noteId)?.title);
   return (
     <CardSurface testID="task-row" style={[styles.row, selected && { borderColor: primary }]}>
@@ -34,10 +35,10 @@ export const TaskRow = memo(function TaskRow({ task, onPress = toggleTask, selec
       <Touchable
         role="link"
         accessibilityHint="Opens the note at this line"
-        style={styles.source}
+        style={[styles.source, large && styles.below]}
         onPress={() => openNote(task.noteId, { line: task.lineIndex })}
       >
-        <Text numberOfLines={2} style={[styles.title, { color: primary }]}>
+        <Text numberOfLines={1} style={[styles.title, { color: primary }]}>
           {title}
         </Text>
       </Touchable>
@@ -46,7 +47,7 @@ export const TaskRow = memo(function TaskRow({ task, onPress = toggleTask, selec
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', padding: 2 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', padding: 2 },
   main: {
     flex: 1,
     minHeight: TOUCH_TARGET,
@@ -68,5 +69,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm + 2,
     borderRadius: radius.sm,
   },
-  title: { fontSize: 12, fontWeight: '500', textAlign: 'right' },
+  below: {
+    width: '100%',
+    maxWidth: '100%',
+    marginTop: -space.sm,
+    paddingLeft: TOUCH_TARGET + space.xs,
+  },
+  title: { fontSize: 12, fontWeight: '500' },
 });

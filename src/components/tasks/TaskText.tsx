@@ -1,6 +1,7 @@
 import { memo } from 'react';
-import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import { hasMarkup, textRuns, type TextRun } from '../../domain/tasks/inlineMarkdown';
+import { CODE_FONT_FAMILY } from '../../theme/fonts';
 import { useColours } from '../../theme/useColours';
 import { TextLink } from './TextLink';
 
@@ -51,5 +52,5 @@ const styles = StyleSheet.create({
   bold: { fontWeight: '700' },
   italic: { fontStyle: 'italic' },
   struck: { textDecorationLine: 'line-through' },
-  code: { fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace', fontSize: 13 },
+  code: { fontFamily: CODE_FONT_FAMILY, fontSize: 13 },
 });

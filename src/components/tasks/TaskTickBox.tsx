@@ -7,7 +7,7 @@ import { TickBox } from '../TickBox';
 const MAX_LABEL_LENGTH = 300;
 
 /** What a screen reader calls a task. */
-export function taskLabel(task: Task): string {
+function taskLabel(task: Task): string {
   return plainText(task.text.slice(0, MAX_LABEL_LENGTH));
 }
 

@@ -1,7 +1,6 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { useFollowLink, useIsResolved } from '../../hooks/useFollowLink';
-import { openWebPage } from '../../platform/webPage';
 import { useColours } from '../../theme/useColours';
+import { useTextLink } from './useTextLink';
 
 interface Props extends TextProps {
   /** The target of a `[[link]]`, or else `url`. */
@@ -11,11 +10,9 @@ interface Props extends TextProps {
 }
 
 /** A link inside a task's text. One that leads to no note is muted and dashed. */
-export function TextLink({ note, url = '', followable, style, ...props }: Props) {
+export function TextLink({ note, url, followable, style, ...props }: Props) {
   const colours = useColours();
-  const followLink = useFollowLink();
-  const unresolved = !useIsResolved(note ?? '') && note !== undefined;
-  const follow = () => (note === undefined ? void openWebPage(url) : followLink(note));
+  const { unresolved, follow } = useTextLink({ note, url });
   const color = unresolved ? colours.onSurfaceVariant : colours.primary;
   return (
     <Text

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { Task } from '../../../domain/tasks/task';
-import { useOpenNote } from '../../../hooks/useOpenNote';
+import { openNote } from '../../../navigation/navigationRef';
 import { setTasksDue } from '../../../store/boardActions';
 import { useNote } from '../../../store/notesStore';
 import { space } from '../../../theme/metrics';
@@ -25,7 +25,6 @@ function Fact({ name, children }: { name: string; children: ReactNode }) {
 
 /** A task's due date, stage and source note. */
 export function TaskFacts({ task }: { task: Task }) {
-  const openNote = useOpenNote();
   const title = useNote(task.noteId)?.title ?? '';
   return (
     <View style={styles.facts}>

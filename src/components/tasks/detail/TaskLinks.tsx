@@ -1,22 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 import { textRuns, type TextRun } from '../../../domain/tasks/inlineMarkdown';
-import { useFollowLink, useIsResolved } from '../../../hooks/useFollowLink';
-import { openWebPage } from '../../../platform/webPage';
 import { space } from '../../../theme/metrics';
 import { PillChip } from '../../PillChip';
+import { useTextLink } from '../useTextLink';
 
 const MAX_LINKS = 20;
 
 function LinkChip({ text, note, url }: TextRun) {
-  const followLink = useFollowLink();
-  const unresolved = !useIsResolved(note ?? '') && !url;
+  const { unresolved, follow } = useTextLink({ note, url });
   return (
     <PillChip
       role="link"
       icon={url ? 'open-in-new' : unresolved ? 'link-variant-off' : 'link-variant'}
       label={text}
       aria-label={unresolved ? `${text}, no such note` : text}
-      onPress={() => (url ? void openWebPage(url) : followLink(note ?? ''))}
+      onPress={follow}
       style={unresolved && styles.unresolved}
     />
   );
