@@ -16,3 +16,27 @@ test('adds back only the chosen ones, and nothing twice', () => {
   expect(once).toBe('Moving\n  * [x] Van\n- [x] Boxes\n- [ ] Tape\n- [ ] Keys @2027-01-09\n');
   expect(addBack(VERSION, once, new Set([0, 1]))).toBe(once);
 });
+
+describe('a task comes back with its nested lines', () => {
+  const version = [
+    '> - [ ] Book van',
+    '>     ask for a ramp',
+    '>',
+    '>     - [ ] Compare prices',
+    '>       three quotes',
+    '>     - [ ] Tape',
+    '>       - [ ] Wide roll',
+    'Afterwards',
+  ].join('\n');
+  const van = '- [ ] Book van\n  ask for a ramp\n\n  - [ ] Compare prices\n    three quotes\n';
+
+  test('less the sub-tasks that the note has', () => {
+    expect(addBack(version, '- [ ] Tape\n', new Set([0]))).toBe(`- [ ] Tape\n${van}`);
+  });
+
+  test('and each sub-task once, when all are chosen', () => {
+    const all = addBack(version, '- [ ] Tape\n', new Set([0, 3, 6]));
+    expect(all).toBe(`- [ ] Tape\n${van}- [ ] Wide roll\n`);
+    expect(foundOnlyIn(version, all)).toEqual([]);
+  });
+});

@@ -27,7 +27,7 @@ export function nestedLines(body: string, lineIndex: number): NestedLines {
   return nestedUnder(splitLines(body), lineIndex);
 }
 
-function nestedUnder(lines: readonly string[], lineIndex: number): NestedLines {
+export function nestedUnder(lines: readonly string[], lineIndex: number): NestedLines {
   const task = marginAt(lines[lineIndex] ?? '', 0);
   const quotes = task.indents.length - 1;
   const nested: { line: string; end: number; indent: number; blank: boolean }[] = [];
