@@ -1,10 +1,20 @@
 import { Refusal } from '../domain/refusal';
-import { CORE_TABLES } from './coreTables';
 import { inTransaction, type Database } from './database';
-import { SYNC_TABLES } from './syncTables';
+import { FORMAT_1 } from './format1';
 
 /** Entry n takes the database from format n to n + 1. A released entry never changes. */
-const MIGRATIONS: readonly string[] = [CORE_TABLES + SYNC_TABLES];
+const MIGRATIONS: readonly string[] = [FORMAT_1];
+
+/**
+ * In a browser each read or write of a file is slow, and growing one is slower. So pages are large
+ * and stay cached, scratch data stays in memory, and the journal is kept for the next transaction.
+ */
+const SETTINGS = `
+  PRAGMA page_size = 16384;
+  PRAGMA cache_size = -16000;
+  PRAGMA temp_store = MEMORY;
+  PRAGMA journal_mode = PERSIST;
+  PRAGMA journal_size_limit = ${8 * 1024 * 1024};`;
 
 export async function migrate(db: Database, migrations = MIGRATIONS): Promise<void> {
   const row = await db.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
@@ -14,6 +24,7 @@ export async function migrate(db: Database, migrations = MIGRATIONS): Promise<vo
       'This workspace was saved by a newer version of the app. Update the app to open it.',
     );
   }
+  await db.execAsync(SETTINGS);
   if (format === migrations.length) return;
   await inTransaction(db, async () => {
     for (const sql of migrations.slice(format)) await db.execAsync(sql);

@@ -23,7 +23,9 @@ export interface Link {
   /** Paths to look at in the next round. */
   readonly wanted: Set<string>;
   wantsListing: boolean;
+  /** A note was saved, or the folder changed, while this round was under way. */
   hasNewSave: boolean;
+  hasNewHint: boolean;
   /** The first thing in this round that failed without stopping the rest. */
   failure: FolderError | null;
 }
@@ -78,8 +80,9 @@ export async function openLink(ws: Workspace, remote: Remote): Promise<Link> {
   for (const { id, dirty } of ws.notes.values()) {
     if (dirty || files.ofNote(id).length > 1) pending.add(id);
   }
-  const plans = { pending, wanted: new Set<string>(), wantsListing: true, hasNewSave: false };
-  return { ws, remote, files, membership, ...plans, failure: null };
+  const plans = { pending, wanted: new Set<string>(), wantsListing: true };
+  const news = { hasNewSave: false, hasNewHint: false, failure: null };
+  return { ws, remote, files, membership, ...plans, ...news };
 }
 
 /** Queues the notes that a change left unsaved. Returns whether it may have left anything to send. */
@@ -96,5 +99,7 @@ export function noteHint(link: Link, paths: readonly string[] | null): boolean {
   for (const path of ours) link.wanted.add(path);
   const needsListing = paths?.some(formatOf) ?? true;
   link.wantsListing ||= needsListing;
-  return needsListing || ours.length > 0;
+  const matters = needsListing || ours.length > 0;
+  link.hasNewHint ||= matters;
+  return matters;
 }

@@ -48,5 +48,7 @@ export async function sendRecords(link: Link): Promise<boolean> {
     if (written.length < logs.length) return false;
     await commit(link, (db) => markRecordsSent(db, records));
     if (records.length < BATCH_RECORDS) return true;
+    // The backlog after a first read must not hold up an edit. The next round goes on with it.
+    if (link.hasNewSave || link.hasNewHint) return false;
   }
 }

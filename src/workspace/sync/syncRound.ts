@@ -71,6 +71,7 @@ async function receiveAll(link: Link, onProgress?: OnProgress): Promise<void> {
 /** Reads what may have changed, then writes what has. Resolves to whether all work is done. */
 export async function syncRound(link: Link, onProgress?: OnProgress): Promise<boolean> {
   link.failure = null;
+  link.hasNewHint = false;
   let sent: boolean;
   try {
     await receiveAll(link, onProgress);

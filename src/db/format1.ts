@@ -1,5 +1,5 @@
 /** Users' text is stored as JSON, because SQLite on the web cuts a string at its first NUL. */
-export const CORE_TABLES = `
+export const FORMAT_1 = `
   CREATE TABLE device (id TEXT NOT NULL);
   CREATE TABLE notes (id TEXT PRIMARY KEY, data TEXT NOT NULL);
   CREATE TABLE bodies (note_id TEXT PRIMARY KEY, body TEXT NOT NULL);
@@ -15,7 +15,7 @@ export const CORE_TABLES = `
     device TEXT NOT NULL,
     dirty INTEGER NOT NULL,
     PRIMARY KEY (kind, key)
-  ) WITHOUT ROWID;
+  );
   CREATE INDEX records_dirty ON records (dirty) WHERE dirty = 1;
 
   CREATE TABLE versions (
@@ -28,4 +28,10 @@ export const CORE_TABLES = `
   );
   CREATE INDEX versions_by_note ON versions (note_id, saved_at);
   CREATE INDEX versions_dirty ON versions (dirty) WHERE dirty = 1;
+  CREATE INDEX versions_conflicts ON versions (saved_at) WHERE reason = 'conflict';
+
+  CREATE TABLE sync_folder (id TEXT NOT NULL, joining INTEGER NOT NULL);
+  CREATE TABLE sync_files (id TEXT PRIMARY KEY, data TEXT NOT NULL);
+  CREATE TABLE comebacks (note_id TEXT PRIMARY KEY) WITHOUT ROWID;
+  CREATE TABLE attachment_outbox (path TEXT PRIMARY KEY, dirty INTEGER NOT NULL, bytes BLOB);
 `;
