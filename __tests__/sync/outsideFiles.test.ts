@@ -48,6 +48,46 @@ test.each([
   expect((await readNotices(a.ws)).conflicts).toEqual([]);
 });
 
+test.each(['before', 'after'])(
+  'a file that lost its header keeps its cards on a new device, with the logs arriving %s it',
+  async (order) => {
+    const { a, folder, clock } = await twoDevices();
+    const id = await createNote(a.ws, { title: 'Pond', body: '- [ ] Dredge' });
+    await moveCards(a.ws, [idOf(a.ws, 'Dredge')], { stageId: 'doing' });
+    await a.sync();
+    putText(folder, 'Pond.md', '- [ ] Dredge\n- [ ] Plant reeds');
+    await a.sync();
+
+    const fresh = await syncDevice(folder, 'c', { now: clock.now + 1000 });
+    if (order === 'after') {
+      const logs = [...folder.files.values()].filter(({ path }) => path.endsWith('.jsonl'));
+      for (const { path } of logs) folder.drop(path);
+      await fresh.sync();
+      for (const { path, bytes } of logs) folder.put(path, bytes);
+    }
+    await fresh.sync();
+    expect(fresh.titles()).toEqual(['Pond']);
+    expect(fresh.noteCalled('Pond').id).toBe(id);
+    expect(boardOf(fresh.ws)).toMatchObject({ 'To do': ['Plant reeds'], Doing: ['Dredge'] });
+    expect(textOf(folder, 'Pond.md')).toBe('- [ ] Dredge\n- [ ] Plant reeds');
+  },
+);
+
+test('a note whose file vanished before any other device saw it can be restored on one', async () => {
+  const { a, b, folder, syncBoth } = await twoDevices();
+  const id = await createNote(a.ws, { title: 'Pond', body: '' });
+  await write(a.ws, id, 'reeds');
+  await a.sync();
+  folder.drop('Pond.md');
+  await syncBoth();
+  expect(b.ws.notes.get(id)).toMatchObject({ title: 'Pond', presence: 'missing' });
+
+  await restoreNote(b.ws, id);
+  await syncBoth();
+  for (const device of [a, b]) expect(await device.body('Pond')).toBe('reeds');
+  expect((await readNotices(a.ws)).conflicts).toEqual([]);
+});
+
 test('a save never replaces an outside edit that it has not read', async () => {
   const { a, folder, clock } = await twoDevices({ 'Pond.md': 'reeds' });
   putText(folder, 'Pond.md', 'from the editor');

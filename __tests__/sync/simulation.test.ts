@@ -15,12 +15,14 @@ test.each([1, 51, 101, 151])(
         'hidden losers',
         'outside edits',
         'refusals',
+        'stripped headers',
       ]),
     );
   },
   180_000,
 );
 
-test.each([636, 778, 923, 1293, 1474, 2974, 2983])('seed %i, which once failed, holds', (seed) =>
-  simulate(seed),
+test.each([455, 580, 636, 778, 923, 1293, 1474, 2974, 2983])(
+  'seed %i, which once failed, holds',
+  (seed) => simulate(seed),
 );

@@ -84,6 +84,7 @@ export function createWorkspace({ openDatabase, now, makeId }: WorkspaceServices
       attachment: new Map(),
       entitlement: new Map(),
       reviewed: new Map(),
+      stripped: new Map(),
     },
     drafts: new Map(),
     autosaves: new Map(),

@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { readBodies } from '../../../src/db/repositories/noteRepository';
 import { boardOf } from '../../support/testWorkspace';
 import { USER_ACTIONS } from './userActions';
 import { visibleBodies, World } from './world';
@@ -33,26 +32,13 @@ async function viewOf(device) {
   };
 }
 
-/** The bodies that some device lists under "Missing notes", where Restore brings them back. */
-async function missingBodies({ devices }) {
-  const lists = devices.map(({ ws, db }) => {
-    const missing = [...ws.notes.values()].filter((note) => note.presence === 'missing');
-    return readBodies(
-      db,
-      missing.map((note) => note.id),
-    );
-  });
-  return (await Promise.all(lists)).flatMap((bodies) => [...bodies.values()]);
-}
-
+/** A version counts only if the device knows its note, since otherwise no screen leads to it. */
 async function lostOn(device, world) {
-  const versions = await device.db.getAllAsync('SELECT body FROM versions');
+  const rows = await device.db.getAllAsync('SELECT note_id, body FROM versions');
+  const versions = rows.filter((row) => device.ws.notes.has(row.note_id));
   const bodies = (await visibleBodies(device)).values();
   const kept = new Set(['', ...bodies, ...versions.map(({ body }) => JSON.parse(body))]);
-  const absent = [...world.saved].filter((body) => !world.replaced.has(body) && !kept.has(body));
-  const restorable = await missingBodies(world);
-  if (device === world.devices[0]) absent.forEach(() => world.count('bodies left to Restore'));
-  return absent.filter((body) => !restorable.includes(body));
+  return [...world.saved].filter((body) => !world.replaced.has(body) && !kept.has(body));
 }
 
 /** Runs one seed, adds what happened in it to `tally`, and throws if a promise was broken. */

@@ -33,6 +33,7 @@ export class World {
 
   constructor(seed, tally) {
     this.dice = createDice(seed);
+    this.hasCarelessEditor = seed % 5 === 0;
     this.count = (name) => void (tally[name] = (tally[name] ?? 0) + 1);
     this.cloud = new Cloud(this.dice, this.count);
   }
@@ -70,12 +71,16 @@ export class World {
     const files = [...folder.files.values()].filter(({ path }) => roleOf(path) === 'note');
     const file = this.dice.chance(0.7) ? this.dice.pick(files) : folder.get('Inbox.md');
     const old = Buffer.from(file?.bytes ?? []);
-    const bytes = Buffer.concat([old, Buffer.from(`\n- [ ] w${++this.words}`)]);
+    let bytes = Buffer.concat([old, Buffer.from(`\n- [ ] w${++this.words}`)]);
     if (file && isStub(old)) return;
     try {
       const { body } = readNoteFile(bytes);
       this.replaced.add(readNoteFile(old).body);
       this.saved.add(body);
+      if (this.hasCarelessEditor && this.dice.chance(0.5)) {
+        bytes = Buffer.from(body);
+        this.count('stripped headers');
+      }
     } catch {
       return;
     }

@@ -10,7 +10,7 @@ export async function readDirtyVersions(db: Database, limit: number) {
   return rows.map((row) => ({ ...row, body: JSON.parse(row.body) as string }));
 }
 
-/** A snapshot that became a conflict while it was being sent stays dirty. */
+/** A version whose reason changed while it was being sent stays dirty. */
 export function markVersionsSent(db: Database, versions: readonly NoteVersion[]) {
   return runBatch(
     db,

@@ -25,7 +25,10 @@ export async function readVersionBody(db: Database, id: string): Promise<string 
   return row && JSON.parse(row.body);
 }
 
-/** The same text is one version: it keeps its latest time, and stays a conflict once it was one. */
+/** A conflict outranks a missing note's text, which outranks a snapshot. */
+const OUTRANKS = `(excluded.reason NOT IN ('snapshot', reason) AND reason <> 'conflict')`;
+
+/** The same text is one version: it keeps its latest time and its highest reason. */
 export async function writeVersions(db: Database, versions: readonly VersionEntry[]) {
   await runBatch(
     db,
@@ -34,8 +37,8 @@ export async function writeVersions(db: Database, versions: readonly VersionEntr
        value ->> 'dirty', value -> 'body' FROM json_each(?) WHERE true
      ON CONFLICT DO UPDATE SET
        saved_at = max(saved_at, excluded.saved_at),
-       dirty = dirty OR (excluded.dirty AND excluded.reason = 'conflict' AND reason <> 'conflict'),
-       reason = iif(excluded.reason = 'conflict', 'conflict', reason)`,
+       dirty = dirty OR (excluded.dirty AND ${OUTRANKS}),
+       reason = iif(${OUTRANKS}, excluded.reason, reason)`,
     versions,
   );
   // A conflict that nobody has looked at neither counts towards the cap nor falls to it.

@@ -33,8 +33,11 @@ export interface NoteVersion {
   id: string;
   noteId: string;
   savedAt: number;
-  /** 'conflict' is the losing side of two edits made without seeing each other. */
-  reason: 'snapshot' | 'conflict';
+  /**
+   * 'conflict' is the losing side of two edits made without seeing each other, and 'missing' is
+   * the text that a note had when its file left the folder.
+   */
+  reason: 'snapshot' | 'conflict' | 'missing';
 }
 
 export function dailyNoteId(day: Day): string {

@@ -3,6 +3,7 @@ import { attachmentSchema } from '../attachments/attachmentSchema';
 import { cardSchema } from '../board/cardSchema';
 import { stageSchema } from '../board/stageSchema';
 import { habitSchema } from '../habits/habitSchema';
+import { idSchema } from '../notes/idSchema';
 import { entitlementSchema } from '../pro/entitlementSchema';
 import { savedLinkSchema } from '../savedLinks/savedLinkSchema';
 
@@ -20,6 +21,8 @@ export const recordSchemas = {
   entitlement: entitlementSchema,
   /** Keyed by the id of a conflict version that the user has looked at. */
   reviewed: z.literal(true),
+  /** The note that a file still is after another program removed our header. Keyed by its path. */
+  stripped: idSchema,
 };
 
 export type RecordKind = keyof typeof recordSchemas;

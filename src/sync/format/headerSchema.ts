@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { idSchema } from '../../domain/notes/idSchema';
 
-export const idSchema = z.string().regex(/^[\w-]{1,64}$/);
+export const titleSchema = z.string().min(1).max(1000);
 
 /** Written as an ISO date for people, and held as milliseconds. */
 export const instantSchema = z.iso.datetime({ offset: true }).transform(Date.parse);
@@ -8,7 +9,7 @@ export const instantSchema = z.iso.datetime({ offset: true }).transform(Date.par
 /** The app's own fields in a note's front matter. */
 export const headerSchema = z.object({
   id: idSchema,
-  title: z.string().min(1).max(1000),
+  title: titleSchema,
   created: instantSchema,
   updated: instantSchema,
   font: z.string().nullable().default(null),

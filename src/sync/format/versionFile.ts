@@ -1,15 +1,18 @@
 import { z } from 'zod';
 import { fingerprint } from '../../domain/fingerprint';
+import { idSchema } from '../../domain/notes/idSchema';
 import type { NoteVersion } from '../../domain/notes/note';
 import { Refusal } from '../../domain/refusal';
-import { idSchema, instantSchema } from './headerSchema';
+import { instantSchema, titleSchema } from './headerSchema';
 import { deviceFolder } from './layout';
 import { parseJson, toBytes, toText } from './text';
 
 const versionFileSchema = z.object({
   noteId: idSchema,
+  /** The note's title at the time, for a reader who has no other file of that note. */
+  title: titleSchema.optional(),
   savedAt: instantSchema,
-  reason: z.enum(['snapshot', 'conflict']),
+  reason: z.enum(['snapshot', 'conflict', 'missing']),
   body: z.string(),
 });
 
@@ -20,8 +23,9 @@ export function versionPath(device: string, { id, reason }: Pick<NoteVersion, 'i
   return `${deviceFolder(device)}versions/${reason}-${fingerprint(id)}.json`;
 }
 
-export function writeVersionFile({ noteId, savedAt, reason, body }: VersionFile): Uint8Array {
-  const fields = { noteId, savedAt: new Date(savedAt).toISOString(), reason, body };
+export function writeVersionFile(version: VersionFile): Uint8Array {
+  const { noteId, title, savedAt, reason, body } = version;
+  const fields = { noteId, title, savedAt: new Date(savedAt).toISOString(), reason, body };
   return toBytes(`${JSON.stringify(fields)}\n`);
 }
 

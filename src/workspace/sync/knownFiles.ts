@@ -20,6 +20,8 @@ export interface NoteFacts {
   addedAt: number;
   /** An identical copy that the user made. It is left alone. */
   twin?: boolean;
+  /** Another file has stood for its note since it was read, so the note may lack its text. */
+  ousted?: boolean;
 }
 
 export interface KnownFile {

@@ -38,8 +38,8 @@ function fieldsOf(known: KnownNoteFile, read: ReadNote, header: Header | null, o
 function isRepeat({ files }: Link, { note, path }: KnownNoteFile, { before }: ReadNote): boolean {
   const others = files.ofNote(note.id).flatMap((file) => (file.path === path ? [] : file.note));
   return [...others, ...(before?.id === note.id ? [before] : [])].some(
-    ({ kind, hash, seen }) =>
-      kind === note.kind && hash === note.hash && isSameSeen(seen, note.seen),
+    ({ kind, hash, seen, ousted }) =>
+      !ousted && kind === note.kind && hash === note.hash && isSameSeen(seen, note.seen),
   );
 }
 

@@ -4,6 +4,7 @@ import { deviceFolder } from '../../sync/format/layout';
 import { saveNotes } from '../saveNotes';
 import { transact } from '../transact';
 import { bodyOf } from '../transaction';
+import { addVersion } from '../versions';
 import { readAgain, type Link } from './link';
 import { carryOver, findMoves } from './movedNotes';
 import { isTrash } from './ownership';
@@ -51,10 +52,13 @@ export async function hideMissingNotes(link: Link): Promise<void> {
         .map((id) => ws.notes.get(id))
         .filter(isMissing)
         .map((note) => {
+          const body = bodyOf(tx, note.id);
           const movedTo = moves.get(note.id);
           if (movedTo) carryOver(tx, note.id, movedTo);
+          // A provider may have dropped the file before any other device saw it.
+          else addVersion(tx, note.id, body, 'missing');
           const presence: Note['presence'] = movedTo ? 'deleted' : 'missing';
-          return { note: { ...note, presence }, body: bodyOf(tx, note.id) };
+          return { note: { ...note, presence }, body };
         });
       saveNotes(tx, saves, 'outside');
       tx.writes.push(files.takeWrite());

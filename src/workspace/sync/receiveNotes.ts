@@ -13,6 +13,7 @@ import { byStanding, ownerOf } from './ownership';
 import { knownNoteAt, registerNoteFile, type ReadNote } from './registerNoteFile';
 import { reviewClaims } from './reviewClaims';
 import { isOutside } from './seen';
+import { shareClaim } from './strippedFiles';
 
 function mergeAll(link: Link, tx: Transaction, reads: readonly ReadNote[]): void {
   const copies = new Map<string, Copy>();
@@ -33,6 +34,7 @@ function mergeAll(link: Link, tx: Transaction, reads: readonly ReadNote[]): void
       tx.typed.has(id),
     );
     copies.set(id, { note, body });
+    if (read.before) shareClaim(tx, known);
     if (cameBack) comebacks.push(id);
     if (displaced) {
       const savedAt = displaced.reason === 'conflict' ? displaced.note.updatedAt : tx.now;

@@ -6,6 +6,7 @@ import type { Arrival } from '../../sync/pull';
 import { mergeRecords } from '../mergeRecords';
 import type { Link } from './link';
 import { bytesOf } from './registerNoteFile';
+import { followSharedClaim } from './strippedFiles';
 
 export const logFacts = (text: string) => ({ length: text.length, hash: fingerprint(text) });
 
@@ -27,6 +28,7 @@ export function receiveRecords(link: Link, arrivals: readonly Arrival[]): Promis
     return log.records;
   });
   return mergeRecords(ws, records, (tx) => {
+    for (const { kind, key } of records) if (kind === 'stripped') followSharedClaim(link, key);
     tx.writes.push(files.takeWrite());
     if (lostOwn) tx.writes.push(markAllUnsent);
   });

@@ -1,12 +1,13 @@
 import { scanWithinLimits } from '../../domain/notes/noteLimits';
 import { Refusal } from '../../domain/refusal';
 import { FolderError, type FolderEntry } from '../../sync/folder';
-import { idFromPath, isNamedFor, notePath, titleFromPath } from '../../sync/format/fileNames';
+import { isNamedFor, notePath, titleFromPath } from '../../sync/format/fileNames';
 import { roleOf } from '../../sync/format/layout';
 import { isStub, readNoteFile, type NoteFile } from '../../sync/format/noteFile';
 import type { Arrival } from '../../sync/pull';
 import type { KnownNoteFile, NoteFacts } from './knownFiles';
 import type { Link } from './link';
+import { claimOfPlainFile } from './strippedFiles';
 
 export interface ReadNote {
   entry: FolderEntry;
@@ -44,13 +45,12 @@ function registerStub(link: Link, { path, tag }: FolderEntry, bytes: Uint8Array)
   return true;
 }
 
-function factsOf(path: string, file: NoteFile, before: NoteFacts | undefined, now: number) {
+function factsOf({ ws }: Link, path: string, file: NoteFile, before: NoteFacts | undefined) {
   const { header, hash, frame } = file;
   const inTrash = roleOf(path) === 'trash';
   const intact = file.whole && header?.deleted === inTrash;
   if (inTrash && !intact) return undefined;
-  // A file whose header was wiped is still the note that was there.
-  const claim = header?.id ?? before?.claim ?? idFromPath(path);
+  const claim = header?.id ?? claimOfPlainFile(ws, path, before);
   const facts: NoteFacts = {
     kind: !header ? 'plain' : !intact ? 'edited' : inTrash ? 'trash' : 'whole',
     claim,
@@ -60,7 +60,7 @@ function factsOf(path: string, file: NoteFile, before: NoteFacts | undefined, no
     seen: header?.seen ?? {},
     hash,
     frame,
-    addedAt: before?.addedAt ?? now,
+    addedAt: before?.addedAt ?? ws.now(),
   };
   return before?.twin && before.hash === hash ? { ...facts, twin: true } : facts;
 }
@@ -76,7 +76,7 @@ export function registerNoteFile(link: Link, arrival: Arrival): ReadNote | null 
   try {
     const file = readNoteFile(bytes);
     scanWithinLimits(file.body);
-    const note = factsOf(path, file, before, link.ws.now());
+    const note = factsOf(link, path, file, before);
     link.files.put({ path, tag, note });
     return note ? { entry, file, before } : null;
   } catch (error) {

@@ -31,7 +31,8 @@ export async function sendVersions(link: Link): Promise<boolean> {
       const path = versionPath(ws.deviceId, version);
       const known = files.absent.has(path) ? undefined : files.byPath.get(path);
       if (known?.versionOf) return [];
-      return { path, bytes: writeVersionFile(version), over: known?.tag ?? null, version };
+      const bytes = writeVersionFile({ ...version, title: ws.notes.get(version.noteId)?.title });
+      return { path, bytes, over: known?.tag ?? null, version };
     });
 
     const outcomes = await link.remote.push(writes);
