@@ -10,12 +10,15 @@ import { causeOf, codeOf } from './systemError';
 export const appDataPath = (name: string) =>
   join(envPaths('notes-habit-tracker', { suffix: '' }).data, name);
 
+const refusal = (error: unknown) =>
+  new Refusal(`Cannot keep settings in ${appDataPath('')}: ${causeOf(error)}.`);
+
 export function recall(name: string): string | null {
   try {
     return readFileSync(appDataPath(name), 'utf8');
   } catch (error) {
     if (codeOf(error) === 'ENOENT') return null;
-    throw error;
+    throw refusal(error);
   }
 }
 
@@ -25,7 +28,7 @@ export async function remember(name: string, value: string, beforeCommit?: () =>
     mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
     await writeDurably(path, Buffer.from(value), { mode: 0o600, beforeCommit });
   } catch (error) {
-    throw new Refusal(`Cannot keep settings in ${appDataPath('')}: ${causeOf(error)}.`);
+    throw refusal(error);
   }
 }
 

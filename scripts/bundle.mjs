@@ -53,6 +53,8 @@ async function bundleProgram() {
       js: "import { createRequire as makeRequire } from 'node:module'; const require = makeRequire(import.meta.url);",
     },
   });
+  // Or its service would stay, and wake `npm start` every second.
+  await esbuild.stop();
 }
 
 /** Brings dist/ up to date: the web app, and the desktop program with its libraries inside. */

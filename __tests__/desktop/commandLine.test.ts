@@ -41,9 +41,15 @@ test.each([
   [['stray'], /too many arguments/],
   [['--folder', 'file/notes', '--port', '0'], /Cannot keep notes in .*notes: /],
   [['mcp', '--folder', 'nowhere'], /no notes folder at nowhere/],
+  [['mcp', '--folder', 'file'], /Cannot read the notes in file: /],
 ])('%j gets one clear line', (args, message) => {
   home.write({ file: '' });
   expectOneLine(args, message);
+});
+
+test('settings that cannot be read get one clear line', () => {
+  home.write({ 'data/notes-habit-tracker': '', 'Library/Application Support': '' });
+  expectOneLine(['--port', '0', '--no-open'], /Cannot keep settings in /);
 });
 
 test('a busy port gets one clear line', async () => {

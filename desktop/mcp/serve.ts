@@ -1,22 +1,30 @@
 import { McpServer } from '@modelcontextprotocol/server';
 import { serveStdio } from '@modelcontextprotocol/server/stdio';
-import { realpathSync, statSync } from 'node:fs';
+import { opendirSync, realpathSync } from 'node:fs';
 import { name, version } from '../../package.json';
 import { Refusal } from '../../src/domain/refusal';
 import { diskFolder } from '../folder/diskFolder';
 import { expandHome } from '../folder/prepareFolder';
 import { usualFolder } from '../servedFolder';
+import { causeOf, codeOf } from '../systemError';
 import { openLibrary } from './library';
 import { addNoteTools } from './noteTools';
 import { addTaskTools } from './taskTools';
 
+/** Checked first, because the watcher would retry a folder that it may not read without end. */
+function readableFolder(path: string): string {
+  try {
+    opendirSync(path).closeSync();
+    return realpathSync.native(path);
+  } catch (error) {
+    if (codeOf(error) === 'ENOENT') throw new Refusal(`There is no notes folder at ${path}.`);
+    throw new Refusal(`Cannot read the notes in ${path}: ${causeOf(error)}.`);
+  }
+}
+
 /** Answers an MCP client on stdin and stdout, until it hangs up. */
 export function serveMcp(folder = usualFolder()) {
-  const path = expandHome(folder);
-  if (!statSync(path, { throwIfNoEntry: false })?.isDirectory()) {
-    throw new Refusal(`There is no notes folder at ${path}.`);
-  }
-  const library = openLibrary(diskFolder(realpathSync.native(path)));
+  const library = openLibrary(diskFolder(readableFolder(expandHome(folder))));
   serveStdio(() => {
     const server = new McpServer({ name, version });
     addNoteTools(server, library);
