@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { lstatSync, mkdirSync, renameSync, unlinkSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { type Folder, FolderError } from '../../src/sync/folder';
+import { pathKey } from '../../src/sync/format/fileNames';
 import { causeOf, codeOf } from '../systemError';
 import { entryOf, findEntry, listEntries, tagOf } from './entries';
 import { linkRefusal, locate } from './paths';
@@ -75,8 +76,8 @@ export function diskFolder(root: string, { tidy = false } = {}): Folder {
         const [moving, inTheWay] = [lstatSync(source), peek(target)];
         if (!moving.isFile()) throw new FolderError('failed', `"${from}" is not a file.`);
         // Where names ignore case, a file that only changes its case finds itself in the way.
-        const fold = (path: string) => path.normalize().toLowerCase();
-        if (inTheWay && (inTheWay.ino !== moving.ino || fold(from) !== fold(to))) throw changed(to);
+        const isItself = inTheWay?.ino === moving.ino && pathKey(from) === pathKey(to);
+        if (inTheWay && !isItself) throw changed(to);
         mkdirSync(dirname(target), { recursive: true });
         renameSync(source, target);
         const entry = entryOf(to, lstatSync(target));

@@ -1,7 +1,8 @@
 import { type Stats, lstatSync, readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import type { FolderEntry } from '../../src/sync/folder';
-import { isForeignFolder, locate, stubOf, withoutStub } from './paths';
+import { isForeignFolder } from '../../src/sync/format/foreignFolders';
+import { locate, stubOf, withoutStub } from './paths';
 import { isScratchName } from './writeDurably';
 
 const SCRATCH_LIFE_MS = 60_000;
@@ -40,7 +41,7 @@ export function listEntries(root: string, tidy: boolean): FolderEntry[] {
   function visit(path: string, name: string) {
     const stats = lstatSync(join(root, path));
     if (stats.isDirectory()) {
-      if (!isForeignFolder(name)) walk(`${path}/`);
+      if (!isForeignFolder(path.split('/'))) walk(`${path}/`);
     } else if (isScratchName(name)) {
       // Left by a write that was killed.
       if (tidy && Date.now() - stats.mtimeMs > SCRATCH_LIFE_MS) rmSync(join(root, path));

@@ -1,12 +1,7 @@
 import { lstatSync } from 'node:fs';
 import { join } from 'node:path';
 import { FolderError } from '../../src/sync/folder';
-
-const OWN_FOLDERS = ['.app', '.trash'];
-
-/** Other programs' folders, such as .git and .obsidian, are none of our business. */
-export const isForeignFolder = (name: string) =>
-  name.startsWith('.') && !OWN_FOLDERS.includes(name);
+import { isForeignFolder } from '../../src/sync/format/foreignFolders';
 
 /** Before macOS 14, iCloud leaves `.Name.icloud` in place of a file that it has not downloaded. */
 export const withoutStub = (path: string) => path.replace(/(^|\/)\.([^/]+)\.icloud$/, '$1$2');
@@ -22,7 +17,7 @@ const UNSAFE_NAME = process.platform === 'win32' ? /^$|[\0\\:]|[. ]$/ : /^\.{0,2
 export function locate(root: string, path: string): string {
   const names = path.split('/');
   const folders = names.slice(0, -1);
-  if (names.some((name) => UNSAFE_NAME.test(name)) || folders.some(isForeignFolder)) {
+  if (names.some((name) => UNSAFE_NAME.test(name)) || isForeignFolder(folders)) {
     throw new FolderError('failed', `"${path}" is not a path inside the notes folder.`);
   }
   let parent = root;

@@ -1,7 +1,8 @@
 import { lstatSync } from 'node:fs';
 import { basename, relative, sep } from 'node:path';
 import Watchpack from 'watchpack';
-import { isForeignFolder, withoutStub } from './paths';
+import { isForeignFolder } from '../../src/sync/format/foreignFolders';
+import { withoutStub } from './paths';
 import { isScratchName } from './writeDurably';
 
 /** Long enough for an editor's truncate-then-write, or its write-then-rename, to finish. */
@@ -33,7 +34,7 @@ export function watchFolder(root: string, listener: (paths: readonly string[] | 
     persistent: false,
     ignored: (place) =>
       isScratchName(basename(place)) ||
-      (place.startsWith(root) && namesOf(place).slice(0, -1).some(isForeignFolder)),
+      (place.startsWith(root) && isForeignFolder(namesOf(place).slice(0, -1))),
   });
   watcher.on('change', gather);
   watcher.on('remove', gather);

@@ -10,6 +10,7 @@ interface Options {
   beforeCommit?: () => void;
 }
 
+export const scratchName = () => `.nht-${randomBytes(8).toString('hex')}.tmp`;
 export const isScratchName = (name: string) => /^\.nht-[0-9a-f]+\.tmp$/.test(name);
 
 /**
@@ -17,7 +18,7 @@ export const isScratchName = (name: string) => /^\.nht-[0-9a-f]+\.tmp$/.test(nam
  * packages will not do: they ignore a short write on a full disk, and offer no last check.
  */
 export async function writeDurably(path: string, bytes: Uint8Array, options: Options = {}) {
-  const scratch = join(dirname(path), `.nht-${randomBytes(8).toString('hex')}.tmp`);
+  const scratch = join(dirname(path), scratchName());
   const file = await open(scratch, 'wx', options.mode);
   let written: Stats;
   try {

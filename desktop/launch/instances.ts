@@ -2,7 +2,7 @@ import { readdirSync } from 'node:fs';
 import { appDataPath, forget, recall, remember } from '../appData';
 
 /** A copy of this program that is, or was, serving. */
-export interface Instance {
+interface Instance {
   port: number;
   pid: number;
   folderId: string;

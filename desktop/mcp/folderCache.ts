@@ -5,7 +5,7 @@ import { FORMAT, NEWER_FORMAT_MESSAGE, formatOf } from '../../src/sync/format/la
 /** Up to here a listing is quick, and unlike the watcher it never lags. */
 const ALWAYS_LIST_FILES = 2000;
 
-export interface Parsed<T> {
+interface Parsed<T> {
   values: T[];
   skipped: { path: string; cause: string }[];
 }

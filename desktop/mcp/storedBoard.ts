@@ -8,7 +8,7 @@ import type { StoredRecord } from '../../src/domain/records/recordSchema';
 import { type ParsedTask, parseTasks } from '../../src/domain/tasks/parseTasks';
 import type { StoredNote } from './storedNotes';
 
-export interface BoardRecords {
+interface BoardRecords {
   stages: Stages;
   cards: Map<string, Card | null>;
 }

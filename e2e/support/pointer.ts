@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { pointIn, type Point } from './board';
 
-export type PointerKind = 'mouse' | 'touch' | 'pen';
+type PointerKind = 'mouse' | 'touch' | 'pen';
 
 /** A mouse, finger or pen that sends real input events through the browser. */
 export async function pointerOf(page: Page, kind: PointerKind) {

@@ -6,7 +6,7 @@ import { linkParts, quoted } from './linkParts';
 import type { Shortcut } from './shortcut';
 
 /** Either what to do, or why nothing will be done. */
-export type ParsedLink = { callbacks: Callbacks } & ({ shortcut: Shortcut } | { problem: string });
+type ParsedLink = { callbacks: Callbacks } & ({ shortcut: Shortcut } | { problem: string });
 
 /** Removes a value from the link and returns it. A blank one counts as absent. */
 type Take = (name: string) => string | undefined;

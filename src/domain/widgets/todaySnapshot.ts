@@ -7,7 +7,7 @@ import { openTasksDueBy } from '../tasks/openTasksDueBy';
 import type { Task } from '../tasks/task';
 
 /** How many days a widget stays right without the app being opened. */
-export const SNAPSHOT_DAYS = 14;
+const SNAPSHOT_DAYS = 14;
 /** More than the tallest widget shows. */
 const MAX_ROWS = 16;
 const MAX_ROW_LENGTH = 100;
@@ -29,7 +29,7 @@ export interface TodaySnapshot {
   habits: WidgetRow[];
 }
 
-export interface WidgetSource {
+interface WidgetSource {
   tasks: Iterable<Pick<Task, 'id' | 'text' | 'done' | 'dueDate' | 'noteId' | 'lineIndex'>>;
   habits: readonly Habit[];
   isChecked(habitId: string, day: Day): boolean;

@@ -2,6 +2,9 @@ import type { Entitlement } from '../../domain/pro/entitlementSchema';
 
 export type OfferId = 'yearly' | 'lifetime';
 
+/** The length of the introductory offer that is set up in both stores. */
+export const TRIAL_DAYS = 7;
+
 export interface Offer {
   id: OfferId;
   /** As the store writes it, currency included. */

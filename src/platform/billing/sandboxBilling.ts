@@ -1,7 +1,7 @@
 import { DAY_MS } from '../../domain/dates/day';
 import { isInForce, NO_ENTITLEMENT } from '../../domain/pro/entitlement';
 import type { Entitlement } from '../../domain/pro/entitlementSchema';
-import type { Billing, Offer } from './billing';
+import { TRIAL_DAYS, type Billing, type Offer } from './billing';
 
 export type SandboxOutcome = 'succeed' | 'cancel' | 'fail' | 'slow';
 
@@ -11,8 +11,7 @@ export interface SandboxBilling extends Billing {
   forgetPurchase(): void;
 }
 
-const TRIAL_DAYS = 7;
-export const SLOW_PURCHASE_MS = 5000;
+const SLOW_PURCHASE_MS = 5000;
 
 const OFFERS: Offer[] = [
   { id: 'yearly', price: '$19.99', trialDays: TRIAL_DAYS },

@@ -1,11 +1,9 @@
 import { nativeStore, type StoreBillingModule } from '../../../modules/store-billing';
 import { entitlementOf, PRODUCT_IDS } from '../../domain/pro/storeFacts';
 import { messageOf } from '../../domain/refusal';
-import type { Billing, OfferId } from './billing';
+import { TRIAL_DAYS, type Billing, type OfferId } from './billing';
 
 const OFFER_IDS: OfferId[] = ['yearly', 'lifetime'];
-/** The length of the introductory offer that is set up in both stores. */
-const TRIAL_DAYS = 7;
 
 async function ask<T>(failure: string, call: (store: StoreBillingModule) => Promise<T>) {
   if (!nativeStore) throw new Error('This build of the app has no store.');

@@ -1,11 +1,12 @@
 import { getNetworkStateAsync } from 'expo-network';
 import PQueue from 'p-queue';
 import { FolderError, type Folder, type FolderEntry } from '../../sync/folder';
+import { pathKey } from '../../sync/format/fileNames';
+import { isForeignFolder } from '../../sync/format/foreignFolders';
+import { TRASH } from '../../sync/format/layout';
 import { joinPath, type Drive, type DriveItem } from './drive';
 import { asFolderError, asWriteError } from './driveFaults';
 import { watchForChances } from './watchForChances';
-
-const OWN_FOLDERS = ['.app', '.trash'];
 
 function entryOf(path: string, { size, modifiedAt, pending }: DriveItem): FolderEntry {
   const tag = pending ? 'pending' : `${size}-${modifiedAt}`;
@@ -47,7 +48,7 @@ export function createDriveFolder(
     for (const item of await drive.children(folder)) {
       const path = joinPath(folder, item.name);
       if (!item.isFolder) found.push(entryOf(path, item));
-      else if (!item.name.startsWith('.') || OWN_FOLDERS.includes(path)) await walk(path, found);
+      else if (!isForeignFolder(path.split('/'))) await walk(path, found);
     }
     return found;
   }
@@ -122,10 +123,9 @@ export function createDriveFolder(
     remove: (path, expectedTag) => change(() => remove(path, expectedTag)),
     move: (from, to) =>
       change(async () => {
-        const fold = (path: string) => path.normalize().toLowerCase();
-        if (fold(from) !== fold(to)) return move(from, to);
+        if (pathKey(from) !== pathKey(to)) return move(from, to);
         // Where names ignore case the two are one file, so it goes by way of a third.
-        const aside = `.trash/${Date.now()}.moving`;
+        const aside = `${TRASH}/${Date.now()}.moving`;
         await move(from, aside);
         return move(aside, to).catch(async (error) => {
           await move(aside, from);
