@@ -26,7 +26,17 @@ test.each([
 test('an excerpt is the plain start of the body', () => {
   const body =
     '# Trip\n\n- [x] Book **van** for [[Move|the move]]\n---\n> See [map](https://a.example)';
-  expect(excerptOf(body)).toBe('Trip Book van for the move See map');
+  expect(excerptOf(body)).toBe('Trip · Book van for the move · See map');
   expect(excerptOf('2 * 3 * 4 and snake_case_name')).toBe('2 * 3 * 4 and snake_case_name');
   expect(excerptOf(`a${'🌱'.repeat(1000)}`)).toBe(`a${'🌱'.repeat(59)}`);
+});
+
+test.each([
+  ['- [ ] Call Sam @2027-01-07\n- [x] Pay @2027-01-08 by card', 'Call Sam · Pay by card'],
+  ['- [ ] @2027-01-07\n- [ ] Not @2027-02-30', '@2027-01-07 · Not @2027-02-30'],
+  ['Met @2027-01-07,\r\nthen left.\r\n\r\nLater', 'Met @2027-01-07, then left. · Later'],
+  ['<!-- a\n\nb -->\nSee [it][1] in grid[1][2]\n\n[1]: https://a.example', 'See it in grid[1][2]'],
+  ['![Cat](cat.png) _naps_ on [[Mat]]\n```js\nsleep()\n```\n- [ ] ', 'Cat naps on Mat · sleep()'],
+])('the excerpt of %j', (body, excerpt) => {
+  expect(excerptOf(body)).toBe(excerpt);
 });

@@ -1,4 +1,5 @@
 import { searchNotes, toSearchable } from '../../src/domain/search/searchNotes';
+import { readableSnippet } from '../../src/domain/search/snippet';
 
 const notesOf = (bodies) =>
   Object.entries(bodies).map(([title, body], updatedAt) =>
@@ -55,4 +56,19 @@ test('a snippet is short, and its offset counts a Windows line end as the editor
   expect(snippet.offset).toBe(504);
   expect(snippet.before).toMatch(/^…(word ){4,7}$/);
   expect(snippet.after).toMatch(/^( word){24}…$/);
+});
+
+test.each([
+  [
+    'peas',
+    '- [ ] Sow **sweet peas** @2027-01-07\n- [x] Dig [[Pond]]',
+    'Sow sweet «peas» · Dig Pond',
+  ],
+  ['01-07', '- [ ] Sow @2027-01-07', 'Sow @2027-«01-07»'],
+  ['pond', 'The [[Pond|water]]\nis cold', 'The [[«Pond»|water]] is cold'],
+  ['shop', '[Seeds](https://shop.example)', '[Seeds](https://«shop».example)'],
+])('a snippet for %j drops the marks but never the match', (query, body, shown) => {
+  const [{ snippet }] = searchNotes(notesOf({ N: body }), query).hits;
+  const { before, match, after } = readableSnippet(snippet);
+  expect(`${before}«${match}»${after}`).toBe(shown);
 });

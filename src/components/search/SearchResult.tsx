@@ -1,6 +1,6 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { SearchHit } from '../../domain/search/searchNotes';
-import type { Marked } from '../../domain/search/snippet';
+import { readableSnippet, type Marked } from '../../domain/search/snippet';
 import { useNote } from '../../store/notesStore';
 import { radius, space } from '../../theme/metrics';
 import { useColours } from '../../theme/useColours';
@@ -36,7 +36,9 @@ export function SearchResult({ hit, current, onPress }: Props) {
   const note = useNote(hit.id);
   const muted = { color: colours.onSurfaceVariant };
   const borderColor = current ? colours.primary : colours.outlineVariant;
-  const detail = hit.snippet ?? { before: note?.excerpt ?? '', match: '', after: '' };
+  const detail = hit.snippet
+    ? readableSnippet(hit.snippet)
+    : { before: note?.excerpt ?? '', match: '', after: '' };
   const title = note?.folder
     ? { ...hit.title, after: `${hit.title.after} · ${note.folder}` }
     : hit.title;

@@ -1,9 +1,12 @@
 import { isPairStart } from '../editor/textEdit';
+import { plainWords } from '../notes/plainWords';
 import type { Span } from '../tasks/inlineCode';
 import { unfoldOffset } from './fold';
 
 const BEFORE = 32;
 const AFTER = 120;
+/** Unicode sets this one aside for a program's own use. */
+const EDGE = '\uffff';
 
 /** Text with one part to highlight. */
 export interface Marked {
@@ -31,7 +34,7 @@ export function findSpan(text: string, folded: string, needles: string[]): Span 
   return null;
 }
 
-/** A match with a little of the text around it, on one line. */
+/** A match with a little of the text around it, as it is written. */
 export function snippetAround(body: string, { start, end }: Span): Snippet {
   const lead = body.slice(body.lastIndexOf('\n', start) + 1, start);
   const from = lead.length - BEFORE;
@@ -43,7 +46,15 @@ export function snippetAround(body: string, { start, end }: Span): Snippet {
   return {
     before,
     match: body.slice(start, end),
-    after: body.slice(end, to).replace(/\s+/g, ' ').trimEnd() + (to < body.length ? '…' : ''),
+    after: body.slice(end, to).trimEnd() + (to < body.length ? '…' : ''),
     offset: start,
   };
+}
+
+/** A snippet without its Markdown, unless the match is in a part that would go, such as an address. */
+export function readableSnippet({ before, match, after }: Marked): Marked {
+  const marked = [before, match, after].join(EDGE);
+  const plain = plainWords(marked).split(EDGE);
+  const parts = plain.length === 3 ? plain : marked.replace(/\s+/g, ' ').split(EDGE);
+  return { before: parts[0]!, match: parts[1]!, after: parts.slice(2).join('') };
 }

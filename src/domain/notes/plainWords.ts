@@ -1,0 +1,30 @@
+import { readListLine } from '../editor/listLine';
+import { findDueToken, withoutToken } from '../tasks/dueToken';
+import { plainText } from '../tasks/inlineMarkdown';
+import { splitLines } from '../tasks/lines';
+
+const COMMENT = /<!--[^]*?(?:-->|$)/g;
+/** A fence, a rule, the line under a table's head, or the address of a reference link. */
+const NO_WORDS = /^(?:```|~~~|[-*_=|:\s]*$|\[[^\]]+\]:\s*<?https?:)/;
+const HEADING = /^#{1,6}\s+/;
+const LINK_OR_IMAGE = /(?<![\w[\]])!?\[([^[\]]*)\](?:\((?:[^()]|\([^()]*\))*\)|\[[^[\]]*\])/g;
+
+/** A little Markdown as one line to glance at: no marks or due dates, and dots between blocks. */
+export function plainWords(markdown: string): string {
+  let words = '';
+  let inParagraph = false;
+  for (const line of splitLines(markdown.replace(COMMENT, ''))) {
+    const { marker, box, text } = readListLine(line);
+    if (NO_WORDS.test(text)) {
+      inParagraph = false;
+      continue;
+    }
+    const isParagraph = marker === '' && !HEADING.test(text);
+    if (words !== '') words += inParagraph && isParagraph ? ' ' : ' · ';
+    inParagraph = isParagraph;
+    const due = box ? findDueToken(text) : null;
+    const shown = (due && withoutToken(text, due)) || text;
+    words += plainText(shown.replace(HEADING, '').replace(LINK_OR_IMAGE, '$1'));
+  }
+  return words.replace(/[\s\0]+/g, ' ').trim();
+}
