@@ -1,7 +1,8 @@
-import { inlineParser } from '../../src/domain/preview/markdown';
-import { previewRows } from '../../src/domain/preview/previewRows';
+import { rowParsers } from '../../src/domain/preview/markdown';
+import { previewOf } from '../../src/domain/preview/previewRows';
 import { scanTasks } from '../../src/domain/tasks/scanNote';
 
+const previewRows = (text) => previewOf(text).rows;
 const outline = (text) =>
   previewRows(text).map(({ kind, depth, quotes, task, marker = '', source }) =>
     [kind, depth, quotes, task ? 'task' : marker, source].join('|'),
@@ -47,7 +48,8 @@ test('one very long line is cut into short rows, and none of it is lost', () => 
   expect(Math.max(...sources.map((source) => source.length))).toBeLessThanOrEqual(3000);
 });
 
-const tokensOf = (source) => inlineParser.parse(source, {})[1].children;
+const tokensOf = (source, references = {}) =>
+  rowParsers(references).inline.parse(source, {})[1].children;
 
 test('emphasis cannot nest without end', () => {
   const tokens = tokensOf(`${'*'.repeat(4000)}deep${'*'.repeat(4000)}`);
@@ -63,4 +65,25 @@ test('links are found outside code, and HTML and images stay words', () => {
     ['text', '<b>notes.md'],
     ['picture', 'cat'],
   ]);
+});
+
+test('comments are left out, unless they are code or never closed', () => {
+  const text =
+    '<!-- one\n\n- [ ] two -->\n- [ ] Pack\n  <!-- x -->\n```\n<!-- code -->\n```\n<!-- open';
+  expect(outline(text)).toEqual([
+    'inline|0|0|task|Pack',
+    'code|0|0||<!-- code -->',
+    'block|0|0||<!-- open',
+  ]);
+  const words = tokensOf('a<!-- b -->c`<!-- d -->`<!-- e').map((token) => token.content);
+  expect(words).toEqual(['ac', '<!-- d -->', '<!-- e']);
+});
+
+test('a reference link finds its address in any row, and a footnote stays text', () => {
+  const { rows, references } = previewOf(
+    '- [ ] See [the map][Map] [^1]\n\n[map]: https://a.example/map\n\n[^1]: Atlas',
+  );
+  expect(rows.map((row) => row.source)).toEqual(['See [the map][Map] [^1]', '[^1]: Atlas']);
+  const shown = tokensOf(rows[0].source, references).map((t) => t.attrGet('href') ?? t.content);
+  expect(shown).toEqual(['See ', 'https://a.example/map', 'the map', '', ' [^1]']);
 });

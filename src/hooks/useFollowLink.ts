@@ -30,7 +30,8 @@ async function follow(target: string): Promise<void> {
   openNote(note.id, line === undefined ? undefined : { line });
 }
 
-const followLink = (target: string) => void follow(target).catch(reportFailure);
+/** Opens the note that a link's target names, or offers to create it. */
+export const followLink = (target: string) => void follow(target).catch(reportFailure);
 
 /** Opens the note that a link's target names, or offers to create it. Its identity is stable. */
 export function useFollowLink(): (target: string) => void {

@@ -38,7 +38,6 @@ export const renameNote = request(change.renameNote);
 export const setNoteFont = action(change.setNoteFont);
 export const restoreNote = action(change.restoreNote);
 export const readBody = request(reading.readBody);
-export const eachBody = request(reading.eachBody);
 
 export const deleteNote = action(async (ws, noteId: string) => {
   await change.deleteNote(ws, noteId);

@@ -14,7 +14,7 @@ import { partIndexAt, partsOf } from '../../domain/editor/noteParts';
 import { caretAt } from '../../domain/editor/textEdit';
 import { targetAt } from '../../domain/links/nearestTargets';
 import type { Span } from '../../domain/tasks/inlineCode';
-import { useFollowLink } from '../../hooks/useFollowLink';
+import { followLink } from '../../hooks/useFollowLink';
 import { useNoteFont } from '../../hooks/useFont';
 import type { NotePlace } from '../../navigation/routes';
 import { closeDraft, openDraft, typeInDraft, useDraft } from '../../store/draftsStore';
@@ -41,7 +41,6 @@ function spanOf(text: string, { line, offset, length }: NotePlace = {}): Span | 
 
 function OpenField({ noteId, label, fill, place, ref, body }: Props & { body: string }) {
   const font = useNoteFont(noteId);
-  const follow = useFollowLink();
   const input = useRef<BodyInputHandle>(null);
   const text = useMemo(() => toFieldText(body), [body]);
   const [caret, setCaret] = useState(0);
@@ -71,7 +70,7 @@ function OpenField({ noteId, label, fill, place, ref, body }: Props & { body: st
   };
   const followAt = (offset: number) => {
     const target = targetAt(text, part.start + offset);
-    if (target) follow(target);
+    if (target) followLink(target);
   };
 
   return (

@@ -2,21 +2,20 @@ import { memo, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { newTitleFor } from '../../domain/links/linkTarget';
 import { nearestTargets } from '../../domain/links/nearestTargets';
-import { createLinkedNote, useFollowLink, useIsResolved } from '../../hooks/useFollowLink';
+import { createLinkedNote, followLink, useIsResolved } from '../../hooks/useFollowLink';
 import { CONTENT_WIDTH, space } from '../../theme/metrics';
 import { PillChip } from '../PillChip';
 
 const SETTLE_MS = 200;
 
 const LinkChip = memo(function LinkChip({ target }: { target: string }) {
-  const follow = useFollowLink();
   return useIsResolved(target) ? (
     <PillChip
       icon="file-document-outline"
       label={target}
       aria-label={`Open ${target}`}
       style={styles.chip}
-      onPress={() => follow(target)}
+      onPress={() => followLink(target)}
     />
   ) : (
     <PillChip

@@ -1,13 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { toFieldText } from '../../domain/editor/fieldText';
-import { previewRows } from '../../domain/preview/previewRows';
+import { rowParsers } from '../../domain/preview/markdown';
+import { previewOf } from '../../domain/preview/previewRows';
 import type { TaskLine } from '../../domain/tasks/task';
 import type { NoteFont } from '../../theme/fonts';
 import { space } from '../../theme/metrics';
 import { useColours } from '../../theme/useColours';
 import { EmptyState } from '../EmptyState';
+import { LongList } from '../longList/LongList';
 import { markdownStyles } from './markdownStyles';
 import { PreviewLine } from './PreviewLine';
 
@@ -19,7 +20,10 @@ interface Props {
 
 export function MarkdownPreview({ body, font, onTick }: Props) {
   const colours = useColours();
-  const rows = useMemo(() => previewRows(toFieldText(body)), [body]);
+  const { rows, references } = useMemo(() => previewOf(toFieldText(body)), [body]);
+  // Compared as text, because new parsers would draw every row again at each tick.
+  const defined = JSON.stringify(references);
+  const parsers = useMemo(() => rowParsers(JSON.parse(defined)), [defined]);
   const sheets = useMemo(
     () => ({
       open: markdownStyles(font, colours, false),
@@ -28,22 +32,23 @@ export function MarkdownPreview({ body, font, onTick }: Props) {
     [font, colours],
   );
   return (
-    <FlashList
+    <LongList
       testID="note-preview"
       tabIndex={0}
       data={rows}
+      keyExtractor={(_, index) => String(index)}
       getItemType={(row) => (row.task ? 'task' : row.kind)}
       renderItem={({ item }) => (
         <PreviewLine
           row={item}
           sheet={item.task?.done ? sheets.done : sheets.open}
+          parsers={parsers}
           onTick={onTick}
         />
       )}
       ListEmptyComponent={
         <EmptyState message="Nothing to preview yet. Choose Edit and start writing." />
       }
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.page}
     />
   );

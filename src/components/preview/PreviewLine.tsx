@@ -1,6 +1,6 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { PixelRatio, StyleSheet, Text, View } from 'react-native';
 import Markdown from 'react-native-markdown-display';
-import { blockParser, inlineParser } from '../../domain/preview/markdown';
+import type { RowParsers } from '../../domain/preview/markdown';
 import type { PreviewRow } from '../../domain/preview/previewRows';
 import { plainText } from '../../domain/tasks/inlineMarkdown';
 import type { TaskLine } from '../../domain/tasks/task';
@@ -16,21 +16,31 @@ const STEP = 32;
 const MAX_DEPTH = 5;
 const MAX_QUOTES = 3;
 const LABEL_LENGTH = 200;
+/** With less room than this for a task's text, its date goes under it. */
+const TEXT_BESIDE_DATE = 160;
+/** The first letter is Hebrew, Arabic or one of their neighbours in Unicode. */
+const RIGHT_TO_LEFT = /^\P{L}*(?=\p{L})[\u0590-\u08ff]/u;
 
 interface Props {
   row: PreviewRow;
   sheet: MarkdownStyles;
+  parsers: RowParsers;
   onTick: (task: TaskLine, done: boolean) => void;
 }
 
-export function PreviewLine({ row, sheet, onTick }: Props) {
+export function PreviewLine({ row, sheet, parsers, onTick }: Props) {
   const colours = useColours();
   const { kind, source, marker, task } = row;
-  const padding = task ? (TOUCH_TARGET - sheet.textgroup.lineHeight) / 2 : marker ? 2 : 6;
+  const fontScale = PixelRatio.getFontScale();
+  const lineHeight = sheet.textgroup.lineHeight * fontScale;
+  const padding = task ? Math.max(2, (TOUCH_TARGET - lineHeight) / 2) : marker ? 2 : 6;
+  const direction = kind !== 'code' && RIGHT_TO_LEFT.test(source) ? styles.leftwards : null;
   return (
-    <View style={styles.row}>
+    <View testID="preview-row" style={[styles.row, direction]}>
       {Array.from({ length: Math.min(row.quotes, MAX_QUOTES) }, (_, level) => (
-        <View key={level} style={[styles.quote, { backgroundColor: colours.outlineVariant }]} />
+        <View key={level} style={[styles.quote, direction]}>
+          <View style={[styles.bar, { backgroundColor: colours.outlineVariant }]} />
+        </View>
       ))}
       <View style={{ width: Math.min(row.depth, MAX_DEPTH) * STEP }} />
       {task ? (
@@ -38,32 +48,34 @@ export function PreviewLine({ row, sheet, onTick }: Props) {
           checked={task.done}
           label={plainText(task.text.slice(0, LABEL_LENGTH))}
           onChange={(done) => onTick(task, done)}
-          style={styles.box}
+          style={[styles.box, { height: lineHeight + 2 * padding }]}
         />
       ) : (
         marker && (
           <Text style={[sheet.textgroup, styles.marker]}>{/\d/.test(marker) ? marker : '•'}</Text>
         )
       )}
-      <View style={[styles.content, { paddingVertical: padding }]}>
-        {kind === 'code' ? (
-          <Text style={sheet.fence}>{source}</Text>
-        ) : (
-          <Markdown
-            markdownit={kind === 'block' ? blockParser : inlineParser}
-            rules={markdownRules}
-            style={sheet}
-            mergeStyle={false}
-          >
-            {source}
-          </Markdown>
+      <View style={[styles.content, direction, { paddingVertical: padding }]}>
+        <View style={[styles.text, { flexBasis: TEXT_BESIDE_DATE * fontScale }]}>
+          {kind === 'code' ? (
+            <Text style={sheet.fence}>{source}</Text>
+          ) : (
+            <Markdown
+              markdownit={parsers[kind]}
+              rules={markdownRules}
+              style={sheet}
+              mergeStyle={false}
+            >
+              {source}
+            </Markdown>
+          )}
+        </View>
+        {task?.dueDate && (
+          <View style={styles.due}>
+            <DueChip dueDate={task.dueDate} done={task.done} />
+          </View>
         )}
       </View>
-      {task?.dueDate && (
-        <View style={styles.due}>
-          <DueChip dueDate={task.dueDate} done={task.done} />
-        </View>
-      )}
     </View>
   );
 }
@@ -76,9 +88,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     paddingHorizontal: space.lg,
   },
-  quote: { width: 3, marginRight: space.md },
-  box: { marginLeft: STEP - TOUCH_TARGET },
-  marker: { minWidth: STEP, paddingTop: 2, paddingLeft: 6, paddingRight: space.xs },
-  content: { flex: 1 },
-  due: { maxWidth: '35%', paddingTop: space.md, paddingLeft: space.sm },
+  leftwards: { flexDirection: 'row-reverse' },
+  quote: { width: space.lg, flexDirection: 'row' },
+  bar: { width: 3 },
+  box: { marginHorizontal: (STEP - TOUCH_TARGET) / 2 },
+  marker: { minWidth: STEP, paddingTop: 2, paddingHorizontal: space.xs, textAlign: 'center' },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  text: { flexGrow: 1, flexShrink: 1 },
+  due: { maxWidth: '100%', paddingTop: 3 },
 });

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView, Text, View } from 'react-native';
-import type { RenderFunction, RenderRules } from 'react-native-markdown-display';
-import { useFollowLink, useIsResolved } from '../../hooks/useFollowLink';
+import type { ASTNode, RenderFunction, RenderRules } from 'react-native-markdown-display';
+import { isWebAddress } from '../../domain/preview/markdown';
+import { followLink, useIsResolved } from '../../hooks/useFollowLink';
 import { openWebPage } from '../../platform/webPage';
 import { reportFailure } from '../../store/session';
 import { useColours } from '../../theme/useColours';
@@ -15,11 +16,10 @@ const pressProps = (onPress: () => void) => ({
 
 function NoteLink({ target, children }: { target: string; children: string }) {
   const colours = useColours();
-  const follow = useFollowLink();
   const resolved = useIsResolved(target);
   return (
     <Text
-      {...pressProps(() => follow(target))}
+      {...pressProps(() => followLink(target))}
       aria-label={resolved ? undefined : `${children} (unresolved)`}
       style={{
         color: resolved ? colours.primary : colours.onSurfaceVariant,
@@ -35,7 +35,7 @@ function NoteLink({ target, children }: { target: string; children: string }) {
 /** Only http and https open; any other address is just its text. */
 function WebLink({ url, children }: { url: string; children: ReactNode }) {
   const color = useColours().primary;
-  if (!/^https?:\/\//i.test(url)) return <Text>{children}</Text>;
+  if (!isWebAddress(url)) return <Text>{children}</Text>;
   return (
     <Text
       {...pressProps(() => void openWebPage(url).catch(reportFailure))}
@@ -66,6 +66,12 @@ const link: RenderFunction = (node, children) => (
   </WebLink>
 );
 
+/** The parser gives a table's cell its column's alignment as CSS. */
+function alignmentOf(cell?: ASTNode) {
+  const side = /center|right/.exec(cell?.attributes?.style ?? '')?.[0];
+  return side && { textAlign: side };
+}
+
 /** Text takes its style from the text around it, where the library would copy it to each leaf. */
 export const markdownRules: RenderRules = {
   ...Object.fromEntries([1, 2, 3, 4, 5, 6].map((level) => [`heading${level}`, heading(level)])),
@@ -77,6 +83,7 @@ export const markdownRules: RenderRules = {
         !parent?.type.startsWith('heading') && [
           styles.textgroup,
           parent?.type === 'th' && styles.strong,
+          alignmentOf(parent),
         ]
       }
     >

@@ -7,7 +7,7 @@ import { titlesNamedBy } from './linkTarget';
 const LINE = /[^\n\r]+/g;
 
 /** The links of one line, outside inline code, with offsets into that line. */
-export function linksInLine(line: string): WikiLink[] {
+function linksInLine(line: string): WikiLink[] {
   const links: WikiLink[] = [];
   const code = inlineCodeSpans(line);
   let nextCode = 0;

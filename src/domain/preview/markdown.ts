@@ -5,9 +5,15 @@ import { linkAt } from '../links/linkSyntax';
 const MAX_INLINE_DEPTH = 8;
 const BLOCK_RULES = ['table', 'code', 'fence', 'blockquote', 'hr', 'list', 'heading', 'lheading'];
 
-/** HTML stays text. So do link definitions, as each row is parsed apart from the others. */
-function createParser(): MarkdownIt {
+/** The addresses that a note's `[label]: https://…` lines define, by label. */
+export type References = Record<string, { href: string; title: string }>;
+
+export const isWebAddress = (url: string) => /^https?:\/\//i.test(url);
+
+/** Reads one row. HTML stays text, except for comments, which are left out. */
+function createParser(references: References): MarkdownIt {
   const parser = new MarkdownIt({ html: false, linkify: true }).disable('reference');
+  parser.core.ruler.before('block', 'references', ({ env }) => void (env.references = references));
   // Without this, "notes.md" would be an address in Moldova.
   parser.linkify.set({ fuzzyLink: false, fuzzyEmail: false });
 
@@ -20,6 +26,14 @@ function createParser(): MarkdownIt {
       token.attrSet('target', link.target);
     }
     state.pos = link.end;
+    return true;
+  });
+
+  parser.inline.ruler.before('autolink', 'comment', (state) => {
+    if (!state.src.startsWith('<!--', state.pos)) return false;
+    const closer = state.src.indexOf('-->', state.pos);
+    if (closer < 0 || closer + 3 > state.posMax) return false;
+    state.pos = closer + 3;
     return true;
   });
 
@@ -42,7 +56,13 @@ function createParser(): MarkdownIt {
   return parser;
 }
 
-export const blockParser = createParser();
-export const inlineParser = createParser().disable(BLOCK_RULES);
-/** Finds where blocks begin and end without reading their text. */
-export const outlineParser = createParser().disable(['inline', 'linkify']);
+export function rowParsers(references: References) {
+  return { block: createParser(references), inline: createParser(references).disable(BLOCK_RULES) };
+}
+
+export type RowParsers = ReturnType<typeof rowParsers>;
+
+/** Finds where blocks begin and end without reading their text, and collects the references. */
+export const outlineParser = new MarkdownIt().disable(['inline', 'linkify']);
+// Any other definition, such as a footnote, would vanish with no link to show for it.
+outlineParser.validateLink = isWebAddress;

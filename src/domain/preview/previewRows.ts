@@ -1,8 +1,9 @@
 import { frontMatterEnd } from '../tasks/frontMatter';
+import { literalBlocks } from '../tasks/literalBlocks';
 import { scanTasks } from '../tasks/scanNote';
 import type { TaskLine } from '../tasks/task';
 import { cutUp, LONGEST_BLOCK } from './cutUp';
-import { outlineParser } from './markdown';
+import { outlineParser, type References } from './markdown';
 import { piecesOf, type Nesting } from './previewLines';
 
 export interface PreviewRow extends Nesting {
@@ -13,18 +14,34 @@ export interface PreviewRow extends Nesting {
   task?: TaskLine;
 }
 
-/** A note as a flat list of rows. The text has \n line ends. */
-export function previewRows(text: string): PreviewRow[] {
+const onlyLineBreaks = (text: string) => text.replace(/[^\n]+/g, '');
+
+/** Front matter and closed block comments give way to blank lines, which keep the line numbers. */
+function withoutHidden(text: string, top: number): string {
+  let shown = onlyLineBreaks(text.slice(0, top));
+  let copied = top;
+  for (const { start, end } of literalBlocks(text)) {
+    const block = text.slice(start, end);
+    const opener = start + block.search(/```|~~~|<!--/);
+    if (start < top || text[opener] !== '<' || !block.endsWith('-->')) continue;
+    shown += text.slice(copied, opener) + onlyLineBreaks(text.slice(opener, end));
+    copied = end;
+  }
+  return shown + text.slice(copied);
+}
+
+/** A note as a flat list of rows, and what its reference links lead to. It has \n line ends. */
+export function previewOf(text: string): { rows: PreviewRow[]; references: References } {
   const tasks = new Map(scanTasks(text).map((task) => [task.lineIndex, task]));
   const top = frontMatterEnd(text);
   const rows: PreviewRow[] = [];
+  const references: References = {};
   const add = (kind: PreviewRow['kind'], source: string, { depth, quotes }: Nesting) => {
     for (const part of cutUp(source)) rows.push({ kind, source: part, depth, quotes });
   };
   if (top > 0) add('code', text.slice(0, top), { depth: 0, quotes: 0 });
 
-  // Front matter gives way to blank lines, which keep the line numbers.
-  for (const piece of piecesOf(text.slice(0, top).replace(/[^\n]/g, '') + text.slice(top))) {
+  for (const piece of piecesOf(withoutHidden(text, top))) {
     const { depth, quotes } = piece;
     if (piece.kind === 'item') {
       const task = tasks.get(piece.lineIndex);
@@ -33,12 +50,12 @@ export function previewRows(text: string): PreviewRow[] {
       for (const more of rest) add('inline', more, { depth: depth + 1, quotes });
       continue;
     }
-    for (const token of outlineParser.parse(piece.lines.join('\n'), {})) {
+    for (const token of outlineParser.parse(piece.lines.join('\n'), { references })) {
       if (token.level > 0 || !token.map) continue;
       const source = piece.lines.slice(...token.map).join('\n');
       if (token.tag === 'code') add('code', token.content.replace(/\n$/, ''), piece);
       else add(source.length > LONGEST_BLOCK ? 'inline' : 'block', source, piece);
     }
   }
-  return rows;
+  return { rows, references };
 }
