@@ -97,8 +97,43 @@ test('a very long note opens at the part with the match, and saves whole', async
   await page.keyboard.type('thread');
   await button(page, 'Next part').click();
   await expect(page.getByText('Part 6 of 10')).toBeVisible();
+  // Undo must not apply the last part's typing to this one.
+  await page.keyboard.press('ControlOrMeta+z');
+  await button(page, 'Back').click();
   await expect
     .poll(() => app.folder.read('Log.md')?.endsWith(`\n${filler}thread\n${filler}`))
+    .toBe(true);
+});
+
+test('a long paste goes into parts, where one past the limit is kept or undone', async ({
+  app,
+  page,
+}) => {
+  const paste = async (text: string) => {
+    await page.evaluate((copied) => navigator.clipboard.writeText(copied), text);
+    await page.keyboard.press('ControlOrMeta+v');
+  };
+  const lines = 'A pasted line\n'.repeat(100_000);
+  await page.context().grantPermissions(['clipboard-write']);
+  app.folder.write({ 'Log.md': 'Start End' });
+  await app.open('/notes');
+  await openListed(page, 'Log');
+  await noteBody(page).evaluate((area: HTMLTextAreaElement) => {
+    area.focus();
+    area.setSelectionRange(6, 6);
+  });
+  await paste(lines);
+  await expect(page.getByText('Part 26 of 26')).toBeVisible();
+  await page.keyboard.type('The ');
+
+  await paste(lines);
+  await expect(page.getByRole('alert').getByText('up to 2 MB')).toBeVisible();
+  await expect(page.getByText('Part 51 of 51')).toBeVisible();
+  await button(page, 'Undo paste').click();
+  await expect(page.getByText('up to 2 MB')).toBeHidden();
+  await page.keyboard.type('Very ');
+  await expect
+    .poll(() => app.folder.read('Log.md')?.endsWith(`\nStart ${lines}The Very End`))
     .toBe(true);
 });
 

@@ -107,6 +107,10 @@ test('the parts of a long note hold all of it', () => {
   const cut = (text) => partsOf(text).map(({ start, end }) => text.slice(start, end));
   expect(cut(lines).join('\n')).toBe(lines);
   expect(cut(oneLine).join('')).toBe(oneLine);
+  const blanks = '\n'.repeat(20_000);
+  expect(cut(blanks).join('\n')).toBe(blanks);
+  expect(cut(blanks)).toHaveLength(5);
+  expect(cut('- [ ] A task\n'.repeat(10_000))).toHaveLength(1);
   for (const part of [...cut(lines), ...cut(oneLine)]) {
     expect(part.length).toBeLessThanOrEqual(110_000);
     expect(part.isWellFormed()).toBe(true);

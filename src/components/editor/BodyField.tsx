@@ -10,8 +10,8 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { endOfFieldLine, fromFieldText, toFieldText } from '../../domain/editor/fieldText';
-import { partIndexAt, partsOf } from '../../domain/editor/noteParts';
-import { caretAt } from '../../domain/editor/textEdit';
+import { partAt } from '../../domain/editor/noteParts';
+import { caretAt, type Field } from '../../domain/editor/textEdit';
 import { targetAt } from '../../domain/links/nearestTargets';
 import type { Span } from '../../domain/tasks/inlineCode';
 import { followLink } from '../../hooks/useFollowLink';
@@ -45,15 +45,14 @@ function OpenField({ noteId, label, fill, place, ref, body }: Props & { body: st
   const text = useMemo(() => toFieldText(body), [body]);
   const [caret, setCaret] = useState(0);
   const [goal, setGoal] = useState(() => ({ place, span: spanOf(text, place) }));
-  const partAt = (offset = 0) => {
-    const parts = partsOf(text);
-    return parts[partIndexAt(parts, offset)]!;
-  };
-  const part = useNotePart(text, () => partAt(goal.span?.start));
+  const part = useNotePart(text, () => partAt(text, goal.span?.start ?? 0));
+  // A long paste is not in the field's own undo history.
+  const [paste, setPaste] = useState<{ before: string; after: string; at: number }>();
 
   if (goal.place !== place) {
     const span = spanOf(text, place);
-    if (span && (span.start < part.start || span.start > part.end)) part.show(partAt(span.start));
+    if (span && (span.start < part.start || span.start > part.end))
+      part.show(partAt(text, span.start));
     setGoal({ place, span });
   }
   const reach = useEffectEvent(({ start, end }: Span) => {
@@ -68,6 +67,19 @@ function OpenField({ noteId, label, fill, place, ref, body }: Props & { body: st
     const offset = Math.max(next.start, Math.min(next.end, part.start + caret));
     setGoal({ place, span: caretAt(offset) });
   };
+  const replaceBody = (next: string, offset: number) => {
+    const whole = toFieldText(next);
+    typeInDraft(noteId, next);
+    part.show(partAt(whole, offset), whole);
+    setGoal({ place, span: caretAt(offset) });
+  };
+  const bodyWith = (shown: string) => fromFieldText(body, part.withShown(shown));
+  const pasteInParts = (pasted: Field) => {
+    const after = bodyWith(pasted.text);
+    setPaste({ before: body, after, at: part.start + caret });
+    replaceBody(after, part.start + pasted.selection.end);
+  };
+  const undoPaste = paste?.after === body ? () => replaceBody(paste.before, paste.at) : undefined;
   const followAt = (offset: number) => {
     const target = targetAt(text, part.start + offset);
     if (target) followLink(target);
@@ -75,7 +87,7 @@ function OpenField({ noteId, label, fill, place, ref, body }: Props & { body: st
 
   return (
     <>
-      <PartPager text={text} shown={part} onShow={showPart} />
+      <PartPager text={text} shown={part} onShow={showPart} onUndoPaste={undoPaste} />
       <BodyInput
         ref={input}
         text={part.shown}
@@ -83,7 +95,8 @@ function OpenField({ noteId, label, fill, place, ref, body }: Props & { body: st
         placeholder="Start writing. A line like “- [ ] Call Sam” becomes a task."
         font={font}
         fill={fill}
-        onChangeText={(typed) => typeInDraft(noteId, fromFieldText(body, part.withShown(typed)))}
+        onChangeText={(typed) => typeInDraft(noteId, bodyWith(typed))}
+        onLongPaste={pasteInParts}
         onCaret={setCaret}
         onFollow={followAt}
       />

@@ -1,4 +1,10 @@
-import { useImperativeHandle, useLayoutEffect, useRef, type KeyboardEvent } from 'react';
+import {
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  type ClipboardEvent,
+  type KeyboardEvent,
+} from 'react';
 import {
   continueList,
   indent,
@@ -6,8 +12,10 @@ import {
   outdent,
   type Command,
 } from '../../domain/editor/commands';
+import { toFieldText } from '../../domain/editor/fieldText';
 import { keepSelection } from '../../domain/editor/keepSelection';
-import { changeBetween, type Field } from '../../domain/editor/textEdit';
+import { fitsWhole } from '../../domain/editor/noteParts';
+import { applyEdit, caretAt, changeBetween, type Field } from '../../domain/editor/textEdit';
 import { CONTENT_WIDTH, space } from '../../theme/metrics';
 import { useColours } from '../../theme/useColours';
 import { INLINE_MIN_HEIGHT, type BodyInputProps } from './bodyInputProps';
@@ -80,6 +88,18 @@ export function BodyInput({ text, font, fill, ref, ...props }: BodyInputProps) {
     }
   };
 
+  // The browser would take tens of seconds to lay out megabytes.
+  const onPaste = (event: ClipboardEvent<HTMLTextAreaElement>) => {
+    const { text, selection } = fieldOf(event.currentTarget);
+    const insert = toFieldText(event.clipboardData.getData('text/plain'));
+    if (fitsWhole(insert)) return;
+    event.preventDefault();
+    props.onLongPaste({
+      text: applyEdit(text, { ...selection, insert }),
+      selection: caretAt(selection.start + insert.length),
+    });
+  };
+
   return (
     <>
       <style>{`.note-body::placeholder { color: ${colours.outline} }`}</style>
@@ -89,8 +109,8 @@ export function BodyInput({ text, font, fill, ref, ...props }: BodyInputProps) {
         data-testid="note-body"
         aria-label={props.label}
         placeholder={props.placeholder}
-        dir="auto"
         onKeyDown={onKeyDown}
+        onPaste={onPaste}
         onInput={({ currentTarget }) => {
           isWriting.current = true;
           props.onChangeText(currentTarget.value);
@@ -127,6 +147,8 @@ const styles = {
     background: 'none',
     resize: 'none',
     tabSize: 4,
+    // Each paragraph takes the direction of its own script.
+    unicodeBidi: 'plaintext',
   },
   // Padded to a readable column, so that the scroll bar stays at the window's edge.
   fill: {

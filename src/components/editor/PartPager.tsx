@@ -11,10 +11,11 @@ interface Props {
   text: string;
   shown: Span;
   onShow: (part: Span) => void;
+  onUndoPaste?: () => void;
 }
 
 /** Moves between the parts of a very long note. Other notes have none, and it draws nothing. */
-export function PartPager({ text, shown, onShow }: Props) {
+export function PartPager({ text, shown, onShow, onUndoPaste }: Props) {
   const color = useColours().onSurfaceVariant;
   const parts = partsOf(text);
   const isWhole = shown.end - shown.start === text.length;
@@ -32,6 +33,7 @@ export function PartPager({ text, shown, onShow }: Props) {
       <Text variant="bodyMedium" style={[styles.words, { color }]}>
         {isWhole ? 'A note this long is faster in parts.' : `Part ${index + 1} of ${parts.length}`}
       </Text>
+      {onUndoPaste && <Button label="Undo paste" onPress={onUndoPaste} />}
       {isWhole ? (
         <Button label="Edit in parts" onPress={() => onShow(parts[0]!)} />
       ) : (
@@ -61,8 +63,10 @@ const styles = StyleSheet.create({
     maxWidth: CONTENT_WIDTH,
     alignSelf: 'center',
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     paddingLeft: space.lg,
   },
-  words: { flex: 1 },
+  words: { flexGrow: 1, flexShrink: 1 },
 });

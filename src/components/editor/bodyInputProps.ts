@@ -21,6 +21,8 @@ export interface BodyInputProps {
   /** Fills its parent and scrolls. Otherwise it grows with its text. */
   fill: boolean;
   onChangeText(text: string): void;
+  /** The field has left out a paste that would make it too long to lay out. */
+  onLongPaste(pasted: Field): void;
   onCaret(offset: number): void;
   /** Asks to follow the link at this offset, if there is one. */
   onFollow(offset: number): void;

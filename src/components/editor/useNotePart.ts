@@ -7,10 +7,10 @@ import type { Span } from '../../domain/tasks/inlineCode';
  * typing leaves alone; only a change from outside makes it look for its place again.
  */
 export function useNotePart(text: string, first: () => Span) {
-  const around = ({ start, end }: Span) => ({
-    text,
-    head: text.slice(0, start),
-    tail: text.slice(end),
+  const around = ({ start, end }: Span, whole = text) => ({
+    text: whole,
+    head: whole.slice(0, start),
+    tail: whole.slice(end),
   });
   const [held, hold] = useState(() => around(first()));
   let { head, tail } = held;
@@ -29,6 +29,7 @@ export function useNotePart(text: string, first: () => Span) {
     end: text.length - tail.length,
     shown: text.slice(head.length, text.length - tail.length),
     withShown: (typed: string) => head + typed + tail,
-    show: (part: Span) => hold(around(part)),
+    /** `whole` is for a text that is being set at the same moment. */
+    show: (part: Span, whole?: string) => hold(around(part, whole)),
   };
 }

@@ -1,24 +1,43 @@
 import type { Span } from '../tasks/inlineCode';
 import { isPairStart } from './textEdit';
 
-// A text field lays out all of its text on each key, which drags in a very long note.
-const LONGEST_WHOLE = 300_000;
-const PART_LENGTH = 100_000;
-const LONGEST_RUN_ON = 10_000;
+// A text field lays out all of its text on each key, which drags with many characters or lines.
+const WHOLE = { length: 300_000, lines: 12_000 };
+const PART = { length: 100_000, lines: 4000 };
+/** Of one endless line, which costs several times more for its length. */
+const LONGEST_LINE = 25_000;
 
 /** The stretches in which a note is edited: one, unless it is very long. They end with lines. */
 export function partsOf(text: string): Span[] {
-  if (text.length <= LONGEST_WHOLE) return [{ start: 0, end: text.length }];
+  if (fitsWhole(text)) return [{ start: 0, end: text.length }];
   const parts: Span[] = [];
-  let start = 0;
-  while (text.length - start > PART_LENGTH + LONGEST_RUN_ON) {
-    const cut = start + PART_LENGTH;
-    const runOn = text.slice(cut, cut + LONGEST_RUN_ON).indexOf('\n');
-    const end = runOn < 0 ? cut + Number(isPairStart(text, cut - 1)) : cut + runOn;
+  for (let start = 0; start < text.length;) {
+    const end = endOfPart(text, start);
     parts.push({ start, end });
-    start = runOn < 0 ? end : end + 1;
+    start = text[end] === '\n' ? end + 1 : end;
   }
-  return [...parts, { start, end: text.length }];
+  return parts;
+}
+
+export function fitsWhole(text: string): boolean {
+  if (text.length > WHOLE.length) return false;
+  let lines = 1;
+  for (let at = text.indexOf('\n'); at >= 0; at = text.indexOf('\n', at + 1)) lines++;
+  return lines <= WHOLE.lines;
+}
+
+function endOfPart(text: string, start: number): number {
+  const window = text.slice(start, start + PART.length + LONGEST_LINE);
+  let end = -1;
+  for (let lines = 0; lines < PART.lines && end < PART.length; lines++) {
+    const cut = end + LONGEST_LINE;
+    end = window.indexOf('\n', end + 1);
+    if (end < 0 || end > cut) {
+      return Math.min(text.length, start + cut + Number(isPairStart(window, cut - 1)));
+    }
+  }
+  // A last line break would leave a part with nothing in it.
+  return start + end + Number(start + end + 1 === text.length);
 }
 
 export function partIndexAt(parts: readonly Span[], offset: number): number {
@@ -26,4 +45,9 @@ export function partIndexAt(parts: readonly Span[], offset: number): number {
     0,
     parts.findLastIndex((part) => part.start <= offset),
   );
+}
+
+export function partAt(text: string, offset: number): Span {
+  const parts = partsOf(text);
+  return parts[partIndexAt(parts, offset)]!;
 }
