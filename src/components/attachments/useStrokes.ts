@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import type { Point, Stroke } from '../../domain/attachments/drawing';
+import type { Stroke } from '../../domain/attachments/drawing';
+import type { Point } from '../../domain/geometry';
 
 export type PointerKind = 'pen' | 'finger' | 'mouse';
 

@@ -1,13 +1,6 @@
-import { Animated } from 'react-native';
-import {
-  cameraFitting,
-  panned,
-  project,
-  zoomed,
-  type Camera,
-  type Point,
-  type Size,
-} from '../../domain/graph/camera';
+import { Animated, PixelRatio } from 'react-native';
+import type { Point, Size } from '../../domain/geometry';
+import { cameraFitting, panned, project, zoomed, type Camera } from '../../domain/graph/camera';
 import { layOut } from '../../domain/graph/layOut';
 import type { GraphNode, NoteGraph } from '../../domain/graph/noteGraph';
 import { nodeAt, sceneOf, type Scene } from '../../domain/graph/scene';
@@ -46,7 +39,7 @@ export class GraphController {
       const known = new Map(this.graph.nodes.map(({ id, x, y }) => [id, { x, y }]));
       for (const node of graph.nodes) Object.assign(node, known.get(node.id));
       this.graph = graph;
-      this.steps = layOut(graph);
+      this.steps = layOut(graph, view.width / view.height);
     }
     this.drawnAt = 0;
     this.work(FIRST_SLICE_MS);
@@ -119,6 +112,6 @@ export class GraphController {
   private scene(): Scene {
     const { graph, camera, view } = this;
     const area = { width: view.width + 2 * OVERSCAN, height: view.height + 2 * OVERSCAN };
-    return sceneOf(graph, camera, area, view);
+    return sceneOf(graph, camera, area, view, PixelRatio.getFontScale());
   }
 }

@@ -1,5 +1,5 @@
 import { useEffect, useRef, type CSSProperties, type PointerEvent } from 'react';
-import type { Point } from '../../domain/graph/camera';
+import type { Point } from '../../domain/geometry';
 import type { SurfaceProps } from './surfaceProps';
 
 const TAP_SLOP = 5;

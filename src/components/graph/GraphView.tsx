@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
 import { Animated, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import type { Point, Size } from '../../domain/graph/camera';
+import type { Point, Size } from '../../domain/geometry';
 import type { NoteGraph } from '../../domain/graph/noteGraph';
 import type { Scene } from '../../domain/graph/scene';
 import { useScreenActive } from '../../hooks/useScreenActive';

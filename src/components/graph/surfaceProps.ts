@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { Point } from '../../domain/graph/camera';
+import type { Point } from '../../domain/geometry';
 import type { GraphController } from './GraphController';
 
 export interface SurfaceProps {

@@ -1,12 +1,4 @@
-export interface Point {
-  x: number;
-  y: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Point, Size } from '../geometry';
 
 /** The point of the graph at the middle of the view, and how large things are drawn. */
 export interface Camera extends Point {

@@ -1,10 +1,15 @@
-import { project, type Camera, type Point, type Size } from './camera';
+import type { Point, Size } from '../geometry';
+import { project, type Camera } from './camera';
 import type { GraphNode, NoteGraph } from './noteGraph';
 
 /** More lines than this are a grey wash, so the rest wait for a closer look. */
 const MAX_EDGES = 2500;
 const MAX_LABELS = 60;
-const LABEL = { minWidth: 44, maxWidth: 140, letterWidth: 8, height: 44, rise: 14 };
+const LABEL = { minWidth: 44, maxWidth: 140, letterWidth: 8, lineHeight: 20, top: 24, rise: 14 };
+/** A name with no room is tried again, cut to this share of the widest. */
+const CUT_SHORT = 0.55;
+/** From the first CJK block up, characters are about twice as wide. */
+const WIDE_LETTER = /[^\0-\u2e7f]/gu;
 const ON_DOT = 10;
 const NEAR_DOT = 22;
 
@@ -29,6 +34,7 @@ export function sceneOf(
   camera: Camera,
   area: Size,
   view: Size,
+  fontScale = 1,
 ): Scene {
   const within = ({ x, y }: Point, { width, height }: Size) =>
     Math.abs(x) <= width / 2 && Math.abs(y) <= height / 2;
@@ -53,8 +59,10 @@ export function sceneOf(
 
   const labels: Label[] = [];
   for (const node of inView.sort((a, b) => b.neighbours.length - a.neighbours.length)) {
-    const label = labelOf(node, camera);
-    if (!labels.some((other) => overlap(label, other)) && labels.push(label) === MAX_LABELS) break;
+    const label = [1, CUT_SHORT]
+      .map((share) => labelOf(node, camera, fontScale, share))
+      .find((tried) => !labels.some((other) => overlap(tried, other)));
+    if (label && labels.push(label) === MAX_LABELS) break;
   }
   const dotSize = Math.max(3, Math.min(14, 14 * camera.scale));
   return { camera, edges: edgePath, dots, dotSize, labels };
@@ -73,11 +81,12 @@ export function nodeAt(nodes: readonly GraphNode[], { camera, labels }: Scene, a
   return nearest.distance <= NEAR_DOT ? nearest.node : undefined;
 }
 
-function labelOf(node: GraphNode, camera: Camera): Label {
+function labelOf(node: GraphNode, camera: Camera, fontScale: number, share: number): Label {
   const { x, y } = project(node, camera);
-  const wanted = (node.title.length + 2) * LABEL.letterWidth;
-  const width = Math.max(LABEL.minWidth, Math.min(LABEL.maxWidth, wanted));
-  return { node, x: x - width / 2, y: y - LABEL.rise, width, height: LABEL.height };
+  const wanted = (node.title.replace(WIDE_LETTER, '..').length + 2) * LABEL.letterWidth;
+  const width = Math.max(LABEL.minWidth, Math.min(LABEL.maxWidth * share, wanted)) * fontScale;
+  const height = LABEL.top + LABEL.lineHeight * fontScale;
+  return { node, x: x - width / 2, y: y - LABEL.rise, width, height };
 }
 
 function overlap(a: Point & Size, b: Point & Size): boolean {

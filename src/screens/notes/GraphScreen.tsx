@@ -1,15 +1,12 @@
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { GraphView } from '../../components/graph/GraphView';
-import { Hint } from '../../components/Hint';
 import { Screen } from '../../components/Screen';
 import { buildGraph } from '../../domain/graph/noteGraph';
 import { useNoteList } from '../../hooks/useNoteList';
 import { useProGate } from '../../hooks/useProGate';
 import { useNotesStore } from '../../store/notesStore';
-import { space } from '../../theme/metrics';
 
 const counted = (count: number, thing: string) =>
   `${count.toLocaleString()} ${thing}${count === 1 ? '' : 's'}`;
@@ -20,7 +17,7 @@ function NotesGraph() {
   const graph = useMemo(() => buildGraph(notes, (key) => titles.get(key)?.[0]), [notes, titles]);
   const summary = `${counted(graph.nodes.length, 'note')} · ${counted(graph.edges.length, 'link')}`;
   return (
-    <Screen back wide title="Graph" actions={<Hint style={styles.summary}>{summary}</Hint>}>
+    <Screen back wide title="Graph" subtitle={summary}>
       {notes.length === 0 ? (
         <EmptyState
           icon="graph-outline"
@@ -44,7 +41,3 @@ export function GraphScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { maxWidth: '55%', paddingHorizontal: space.md, textAlign: 'right' },
-});
