@@ -57,6 +57,7 @@ test('an unknown title offers a note, whose link follows a rename and a delete',
   await expect(noteTitle(page)).toHaveValue('Cena $& (2)');
   await button(page, 'Delete note').click();
   await button(page, 'Delete').click();
+  await expect(page.getByText('Note deleted')).toBeVisible();
   await page.getByRole('link', { name: 'Cena $& (2) (unresolved)' }).click();
   await button(page, 'Create note').click();
   await expect.poll(() => app.folder.read('Cena $& (2).md')).not.toBeNull();

@@ -34,7 +34,7 @@ test('an excerpt is the plain start of the body', () => {
 test.each([
   ['- [ ] Call Sam @2027-01-07\n- [x] Pay @2027-01-08 by card', 'Call Sam · Pay by card'],
   ['- [ ] @2027-01-07\n- [ ] Not @2027-02-30', '@2027-01-07 · Not @2027-02-30'],
-  ['Met @2027-01-07,\r\nthen left.\r\n\r\nLater', 'Met @2027-01-07, then left. · Later'],
+  ['Met @2027-01-07,\r\nthen left.\r\n\r\nLater', 'Met @2027-01-07, then left. Later'],
   ['<!-- a\n\nb -->\nSee [it][1] in grid[1][2]\n\n[1]: https://a.example', 'See it in grid[1][2]'],
   ['![Cat](cat.png) _naps_ on [[Mat]]\n```js\nsleep()\n```\n- [ ] ', 'Cat naps on Mat · sleep()'],
 ])('the excerpt of %j', (body, excerpt) => {

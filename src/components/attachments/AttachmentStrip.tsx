@@ -64,6 +64,6 @@ export function AttachmentStrip({ noteId }: { noteId: string }) {
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
-  row: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  row: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
   tile: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -11,7 +11,7 @@ import { Sheet } from '../Sheet';
 import { Touchable } from '../Touchable';
 import { Ink } from './Ink';
 
-const THUMBNAIL = { width: 112, height: 64 };
+const THUMBNAIL = { width: 72, height: 40 };
 const RETRY_MS = 3000;
 
 async function load(id: string): Promise<Drawing> {

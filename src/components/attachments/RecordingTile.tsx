@@ -1,9 +1,10 @@
-import { format } from 'date-fns/format';
 import { useEffect } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import type { Attachment } from '../../domain/attachments/attachmentSchema';
 import { durationText } from '../../domain/attachments/recording';
+import { shortMoment } from '../../domain/dates/momentWords';
 import { useScreenActive } from '../../hooks/useScreenActive';
+import { useToday } from '../../hooks/useToday';
 import { playRecording, stopPlaying, usePlaybackStore } from '../../store/playbackStore';
 import { radius, space } from '../../theme/metrics';
 import { useColours } from '../../theme/useColours';
@@ -15,6 +16,7 @@ export function RecordingTile({ attachment, name }: { attachment: Attachment; na
   const { id, durationSec, createdAt } = attachment;
   const colours = useColours();
   const isPlaying = usePlaybackStore(({ current }) => current?.id === id);
+  const today = useToday();
   const isInFront = useScreenActive();
   useEffect(() => () => stopPlaying(id), [id, isInFront]);
 
@@ -30,7 +32,7 @@ export function RecordingTile({ attachment, name }: { attachment: Attachment; na
       <View>
         {isPlaying ? <Stopwatch style={time} /> : <Text style={time}>{length}</Text>}
         <Text style={[styles.date, { color: colours.onSurfaceVariant }]}>
-          {format(createdAt, 'd MMM, HH:mm')}
+          {shortMoment(createdAt, today)}
         </Text>
       </View>
     </Touchable>
@@ -43,7 +45,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    padding: space.sm,
+    paddingHorizontal: space.sm,
+    paddingVertical: 6,
     borderRadius: radius.md,
   },
   time: { fontSize: 15, fontWeight: '600' },

@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     maxWidth: CONTENT_WIDTH,
     alignSelf: 'center',
   },
-  chips: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  chips: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
   chip: { maxWidth: 280 },
   unresolved: { borderStyle: 'dashed' },
 });

@@ -54,7 +54,7 @@ export function NoteToolbar({ noteId, field, previewing }: Props) {
 }
 
 const styles = StyleSheet.create({
-  bar: { borderTopWidth: 1, alignItems: 'center' },
+  bar: { marginTop: space.xs, borderTopWidth: 1, alignItems: 'center' },
   tools: {
     width: '100%',
     maxWidth: CONTENT_WIDTH,

@@ -1,19 +1,41 @@
 import { useId } from 'react';
-import { Platform, StyleSheet, TextInput, View, type TextStyle } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+  type TextStyle,
+} from 'react-native';
 import type { Note } from '../../domain/notes/note';
 import { isUntitled } from '../../domain/notes/noteList';
 import { useNoteFont } from '../../hooks/useFont';
 import { useDraft } from '../../store/draftsStore';
-import { CONTENT_WIDTH, space, TOUCH_TARGET } from '../../theme/metrics';
+import { CONTENT_WIDTH, FRAME_FONT_SCALE, space, TOUCH_TARGET } from '../../theme/metrics';
 import { useColours } from '../../theme/useColours';
 import { FieldError } from '../FieldError';
 import { useTitleDraft } from './useTitleDraft';
+
+const LONG_TITLE = 40;
+/** The title stays above the text, so past this share of the window it scrolls in its field. */
+const MOST_OF_WINDOW = 0.15;
+
+/** A long title is set smaller, and no line of one is shown in half. */
+function useTitleSize(title: string, bodySize: number) {
+  const { height, fontScale } = useWindowDimensions();
+  const fontSize = bodySize + (title.length > LONG_TITLE ? 4 : 10);
+  const lineHeight = fontSize + 6;
+  const line = lineHeight * Math.min(fontScale, FRAME_FONT_SCALE);
+  const lines = Math.max(2, Math.floor((height * MOST_OF_WINDOW) / line));
+  return { fontSize, lineHeight, maxHeight: lines * line };
+}
 
 export function TitleField({ note, onSubmit }: { note: Note; onSubmit: () => void }) {
   const colours = useColours();
   const font = useNoteFont(note.id);
   const errorId = useId();
   const { typed, error, type, commit } = useTitleDraft(note.id);
+  const size = useTitleSize(typed ?? note.title, font.fontSize);
   // A numbered title is only a stand-in, so typing starts from nothing.
   const untitled = isUntitled(note);
   // It appears with the body, which could otherwise take the focus in the middle of a word.
@@ -34,6 +56,7 @@ export function TitleField({ note, onSubmit }: { note: Note; onSubmit: () => voi
         value={typed ?? (untitled ? '' : note.title)}
         readOnly={note.dailyDate !== null}
         autoFocus={untitled && note.excerpt === ''}
+        maxFontSizeMultiplier={FRAME_FONT_SCALE}
         returnKeyType="next"
         submitBehavior="submit"
         onChangeText={(text) => type(text.replace(/[\r\n]+/g, ' '))}
@@ -42,12 +65,7 @@ export function TitleField({ note, onSubmit }: { note: Note; onSubmit: () => voi
           void commit();
           onSubmit();
         }}
-        style={[
-          styles.title,
-          growsWithText,
-          font.bold,
-          { fontSize: font.fontSize + 10, color: colours.onSurface },
-        ]}
+        style={[styles.title, growsWithText, font.bold, size, { color: colours.onSurface }]}
       />
       <FieldError id={errorId} message={error} />
     </View>
@@ -62,13 +80,13 @@ const styles = StyleSheet.create({
     maxWidth: CONTENT_WIDTH,
     alignSelf: 'center',
     paddingHorizontal: space.lg,
-    paddingTop: space.md,
+    paddingTop: space.lg,
+    paddingBottom: space.xs,
   },
   title: {
     minHeight: TOUCH_TARGET,
-    maxHeight: 108,
-    paddingHorizontal: 0,
-    paddingVertical: 6,
+    padding: 0,
+    textAlignVertical: 'top',
     outlineWidth: 0,
     outlineStyle: 'solid',
   },

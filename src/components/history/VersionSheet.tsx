@@ -59,7 +59,8 @@ export function VersionSheet({ version, title, onRestored, onClose }: Props) {
           testID="version-body"
           tabIndex={0}
           data={parts}
-          initialNumToRender={2}
+          initialNumToRender={1}
+          maxToRenderPerBatch={2}
           renderItem={({ item }) => (
             <Text selectable style={[regular, { fontSize, lineHeight, color }]}>
               {item}

@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: space.md,
+    paddingVertical: space.sm,
     borderRadius: radius.sm,
   },
   name: { flex: 1 },

@@ -48,11 +48,13 @@ export function PreviewLine({ row, sheet, parsers, onTick }: Props) {
           checked={task.done}
           label={plainText(task.text.slice(0, LABEL_LENGTH))}
           onChange={(done) => onTick(task, done)}
-          style={[styles.box, { height: lineHeight + 2 * padding }]}
+          style={[direction ? styles.boxAtRight : styles.box, { height: lineHeight + 2 * padding }]}
         />
       ) : (
         marker && (
-          <Text style={[sheet.textgroup, styles.marker]}>{/\d/.test(marker) ? marker : '•'}</Text>
+          <Text style={[sheet.textgroup, styles.marker, direction && styles.atRight]}>
+            {/\d/.test(marker) ? marker : '•'}
+          </Text>
         )
       )}
       <View style={[styles.content, direction, { paddingVertical: padding }]}>
@@ -91,8 +93,10 @@ const styles = StyleSheet.create({
   leftwards: { flexDirection: 'row-reverse' },
   quote: { width: space.lg, flexDirection: 'row' },
   bar: { width: 3 },
-  box: { marginHorizontal: (STEP - TOUCH_TARGET) / 2 },
-  marker: { minWidth: STEP, paddingTop: 2, paddingHorizontal: space.xs, textAlign: 'center' },
+  box: { marginLeft: STEP - TOUCH_TARGET },
+  boxAtRight: { marginRight: STEP - TOUCH_TARGET },
+  marker: { minWidth: STEP, paddingTop: 2, paddingHorizontal: 6 },
+  atRight: { textAlign: 'right' },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   text: { flexGrow: 1, flexShrink: 1 },
   due: { maxWidth: '100%', paddingTop: 3 },

@@ -6,6 +6,7 @@ import { splitLines } from '../tasks/lines';
 const COMMENT = /<!--[^]*?(?:-->|$)/g;
 /** A fence, a rule, the line under a table's head, or the address of a reference link. */
 const NO_WORDS = /^(?:```|~~~|[-*_=|:\s]*$|\[[^\]]+\]:\s*<?https?:)/;
+const STOPS = '.!?:…。';
 const HEADING = /^#{1,6}\s+/;
 const LINK_OR_IMAGE = /(?<![\w[\]])!?\[([^[\]]*)\](?:\((?:[^()]|\([^()]*\))*\)|\[[^[\]]*\])/g;
 
@@ -20,7 +21,8 @@ export function plainWords(markdown: string): string {
       continue;
     }
     const isParagraph = marker === '' && !HEADING.test(text);
-    if (words !== '') words += inParagraph && isParagraph ? ' ' : ' · ';
+    const runsOn = words === '' || (inParagraph && isParagraph) || STOPS.includes(words.at(-1)!);
+    words += runsOn ? ' ' : ' · ';
     inParagraph = isParagraph;
     const due = box ? findDueToken(text) : null;
     const shown = (due && withoutToken(text, due)) || text;

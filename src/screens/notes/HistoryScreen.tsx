@@ -8,7 +8,6 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Loading } from '../../components/Loading';
 import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
 import { fullMoment } from '../../domain/dates/momentWords';
 import { useProGate } from '../../hooks/useProGate';
 import { useToday } from '../../hooks/useToday';
@@ -19,7 +18,7 @@ import { useNote } from '../../store/notesStore';
 
 export function HistoryScreen({ route }: ScreenProps<'History'>) {
   const { noteId, versionId } = route.params;
-  const title = useNote(noteId)?.title ?? 'Note';
+  const title = useNote(noteId)?.title;
   const today = useToday();
   const { isPro, requirePro } = useProGate();
   // Text that lost a sync conflict is never behind the paywall.
@@ -35,24 +34,22 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
   };
 
   return (
-    <Screen back scroll title="Version history">
+    <Screen back scroll title="Version history" subtitle={title}>
       {!versions && <Loading />}
       {versions && versions.length > 0 && (
-        <Section title={title}>
-          <CardSurface>
-            {versions.map(({ id, savedAt, reason }) => (
-              <ListRow
-                key={id}
-                testID="version-row"
-                icon={reason === 'conflict' ? 'call-split' : 'history'}
-                title={fullMoment(savedAt, today)}
-                detail={reason === 'conflict' ? 'Kept from a conflicting edit' : undefined}
-                trailing={<Icon name="chevron-right" />}
-                onPress={() => setOpenId(id)}
-              />
-            ))}
-          </CardSurface>
-        </Section>
+        <CardSurface>
+          {versions.map(({ id, savedAt, reason }) => (
+            <ListRow
+              key={id}
+              testID="version-row"
+              icon={reason === 'conflict' ? 'call-split' : 'history'}
+              title={fullMoment(savedAt, today)}
+              detail={reason === 'conflict' ? 'Kept from a conflicting edit' : undefined}
+              trailing={<Icon name="chevron-right" />}
+              onPress={() => setOpenId(id)}
+            />
+          ))}
+        </CardSurface>
       )}
       {isPro && versions?.length === 0 && (
         <EmptyState

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { LongList } from '../../components/longList/LongList';
 import { DeleteNoteDialog } from '../../components/notes/DeleteNoteDialog';
 import { NoteRow } from '../../components/notes/NoteRow';
 import { Screen } from '../../components/Screen';
@@ -28,7 +28,7 @@ export function NotesScreen() {
   const [deleting, setDeleting] = useState<Note>();
   return (
     <Screen title="Notes" actions={<Button icon="plus" label="New note" onPress={startNote} />}>
-      <FlashList
+      <LongList
         data={notes}
         keyExtractor={(note) => note.id}
         renderItem={({ item }) => <NoteRow note={item} today={today} onDelete={setDeleting} />}
@@ -37,7 +37,6 @@ export function NotesScreen() {
             <Button kind="filled" label="Write a note" onPress={startNote} />
           </EmptyState>
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
       />
       {deleting && <DeleteNoteDialog note={deleting} onClose={() => setDeleting(undefined)} />}

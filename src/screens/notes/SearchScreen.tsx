@@ -1,18 +1,19 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Hint } from '../../components/Hint';
 import { KeyboardAvoidingView } from '../../components/input';
+import { LongList } from '../../components/longList/LongList';
 import { Screen } from '../../components/Screen';
 import { SearchResult } from '../../components/search/SearchResult';
 import { useSearchResults } from '../../components/search/useSearchResults';
 import { TextField } from '../../components/TextField';
 import type { SearchHit } from '../../domain/search/searchNotes';
 import { useKey } from '../../hooks/useKey';
-import { announce } from '../../platform/announce';
 import { goBack, openNote } from '../../navigation/navigationRef';
 import type { ScreenProps } from '../../navigation/routes';
+import { announce } from '../../platform/announce';
 import { space } from '../../theme/metrics';
 
 const PAGE = 30;
@@ -73,9 +74,10 @@ export function SearchScreen({ route: { params } }: ScreenProps<'Search'>) {
           />
           <Hint role="status">{summaryOf(query, total, reading)}</Hint>
         </View>
-        <FlashList
+        <LongList
           ref={list}
           data={hits}
+          keyExtractor={(hit) => hit.id}
           renderItem={({ item, index }) => (
             <SearchResult hit={item} current={index === current} onPress={() => open(item)} />
           )}
@@ -85,7 +87,6 @@ export function SearchScreen({ route: { params } }: ScreenProps<'Search'>) {
           }
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.list}
         />
       </Screen>
