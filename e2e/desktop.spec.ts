@@ -77,7 +77,7 @@ test('what other programs add, change, move and remove shows in the open app', a
 });
 
 test('folders that take turns on one port never mix, however many there are', async ({ app }) => {
-  // SQLite's storage in the browser starts with room for five databases.
+  // SQLite's storage in the browser starts with a pool of six files.
   const names = ['Ash', 'Birch', 'Cedar', 'Elm', 'Fir', 'Hazel', 'Oak'];
   const folderFor = (name: string) => new NotesFolder(join(app.program.home, name));
   for (const name of names) folderFor(name).write({ [`${name}.md`]: `- [ ] Plant ${name}` });

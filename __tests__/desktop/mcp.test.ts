@@ -97,6 +97,14 @@ test('gives each task the stage that the board shows, and follows changes', asyn
   expect(await placed({ status: 'done' })).toContainEqual(['Trim hedge', 'Done']);
 });
 
+test('a note whose header another program removed keeps its cards', async () => {
+  const record = { kind: 'stripped', key: 'home- jobs.md', value: 'home', stamp: 30, device: 'c' };
+  folder.write({ 'Home- jobs.md': HOME });
+  await ask('list_tasks');
+  folder.write({ [logPath('c', 1)]: appendToLog('', [record])[0] });
+  expect(await placed({ stage: 'Doing' })).toEqual([['Trim hedge', 'Doing']]);
+});
+
 test("a provider's copy is no second note, and a bad file stops nothing", async () => {
   folder.write({ 'Home- jobs (conflict).md': homeFile, 'Latin.md': Buffer.from([0xe9]) });
   expect(await ask('list_notes')).toMatchObject({

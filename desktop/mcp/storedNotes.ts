@@ -8,6 +8,7 @@ export interface StoredNote extends Searchable {
   path: string;
   folder: string;
   deleted: boolean;
+  hasHeader: boolean;
   /** As the app wrote it, with no edit since. */
   whole: boolean;
   /** False for a copy, or a file that another program renamed. */
@@ -24,6 +25,7 @@ export function toStoredNote(bytes: Uint8Array, { path, modifiedAt }: FolderEntr
     path,
     folder: folderOf(path),
     deleted: whole && !!header?.deleted,
+    hasHeader: header !== null,
     whole,
     rightName: !!header && isNamedFor(path, header.title, id),
   });

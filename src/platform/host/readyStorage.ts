@@ -4,7 +4,7 @@ const LINGER_MS = 3000;
 
 /**
  * expo-sqlite gives up for good if its files are still held, as they are for a moment by the worker
- * of a page that left while busy. Nor does it grow its pool of files for a sixth folder's database.
+ * of a page that left while busy. Nor does it grow its pool of files for more folders' databases.
  * Seeing to both costs a worker's start, which an ordinary launch is spared.
  */
 export async function readyStorage(workspaceId: string, tookOver: boolean) {
