@@ -37,6 +37,7 @@ async function expectOneRecording() {
 beforeEach(async () => {
   noteId = await createNote();
   onClose.mockClear();
+  Audio.device.inCall = false;
   Audio.device.granted = true;
 });
 
@@ -52,6 +53,14 @@ test('so does sending the app to the background', async () => {
   await screen.findByText('Recording');
   await act(async () => AppState.addEventListener.mock.calls.at(-1)[1]('background'));
   await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
+  await expectOneRecording();
+});
+
+test('so does a call that takes the microphone', async () => {
+  open();
+  await screen.findByText('Recording');
+  Audio.device.inCall = true;
+  await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1), { timeout: 60_000 });
   await expectOneRecording();
 });
 

@@ -3,7 +3,7 @@ import { File, Paths } from './fileSystem';
 
 export { RecordingPresets } from 'expo-audio/src/RecordingConstants';
 
-export const device = { granted: true, allowsRecording: false, openRecorders: 0 };
+export const device = { granted: true, allowsRecording: false, openRecorders: 0, inCall: false };
 
 export const requestRecordingPermissionsAsync = async () => ({ granted: device.granted });
 
@@ -24,6 +24,9 @@ class AudioRecorder {
     if (this.state !== 'prepared' || !device.allowsRecording)
       throw new Error('Not ready to record');
     this.state = 'recording';
+  }
+  get isRecording() {
+    return this.state === 'recording' && !device.inCall;
   }
   getStatus() {
     return { durationMillis: this.state === 'recording' ? 2600 : 0, url: this.file.uri };

@@ -7,6 +7,7 @@ import { host } from '../host';
 import type { Microphone } from './audio';
 
 const AWAKE_TAG = 'recording';
+const PAUSE_CHECK_MS = 500;
 
 /** Outside the cache, which the system may empty. A file is named `<id> <seconds> <note id>`. */
 async function waitingRoom(): Promise<Directory> {
@@ -53,7 +54,11 @@ export const microphone: Microphone = {
       ),
     ];
 
+    // A call or Siri pauses the recorder with no event, and iOS need not resume it.
+    const pauseCheck = setInterval(() => recorder.isRecording || onInterrupted(), PAUSE_CHECK_MS);
+
     return async () => {
+      clearInterval(pauseCheck);
       listeners.forEach((listener) => listener.remove());
       void deactivateKeepAwake(AWAKE_TAG);
       try {
