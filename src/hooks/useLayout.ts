@@ -9,8 +9,10 @@ function subscribe(onChange: () => void) {
 }
 
 function currentLayout(): Layout {
-  const { width } = Dimensions.get('window');
-  return width < 700 ? 'phone' : width < 1100 ? 'tablet' : 'desktop';
+  const { width, height } = Dimensions.get('window');
+  // A low, wide window has no height to spare for a bottom bar.
+  if (width < (width > height ? 560 : 700)) return 'phone';
+  return width < 1100 ? 'tablet' : 'desktop';
 }
 
 /** The window's size class. It renders again only when the class changes. */

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../theme/metrics';
 import { useColours } from '../theme/useColours';
@@ -14,6 +14,13 @@ interface Props {
 export function TabBar({ current, rail }: Props) {
   const { surface, outlineVariant } = useColours();
   const { top, bottom } = useSafeAreaInsets();
+  const tabs = (
+    <View role="tablist" style={rail ? styles.column : styles.row}>
+      {TABS.map((tab) => (
+        <TabButton key={tab.name} tab={tab} active={tab.name === current} />
+      ))}
+    </View>
+  );
   return (
     <View
       role="navigation"
@@ -22,11 +29,8 @@ export function TabBar({ current, rail }: Props) {
         rail ? [styles.rail, { paddingTop: top }] : [styles.bar, { paddingBottom: bottom }],
       ]}
     >
-      <View role="tablist" style={rail ? styles.column : styles.row}>
-        {TABS.map((tab) => (
-          <TabButton key={tab.name} tab={tab} active={tab.name === current} />
-        ))}
-      </View>
+      {/* A low window under large text has no room for all five. */}
+      {rail ? <ScrollView showsVerticalScrollIndicator={false}>{tabs}</ScrollView> : tabs}
     </View>
   );
 }

@@ -23,10 +23,10 @@ export function groupByDue<T extends Pick<Task, 'done' | 'dueDate'>>(
   // Days are far fewer than tasks, so only the days are sorted.
   const byDay = new Map<Day, T[]>();
   for (const task of tasks) {
-    if (task.done) groups.Done.push(task);
-    else if (task.dueDate === null) groups['No date'].push(task);
-    else if (byDay.has(task.dueDate)) byDay.get(task.dueDate)!.push(task);
-    else byDay.set(task.dueDate, [task]);
+    const { done, dueDate } = task;
+    const alike = done ? groups.Done : dueDate === null ? groups['No date'] : byDay.get(dueDate);
+    if (alike) alike.push(task);
+    else byDay.set(dueDate!, [task]);
   }
 
   const tomorrow = shiftDay(today, 1);
