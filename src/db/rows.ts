@@ -1,5 +1,5 @@
 import { messageOf } from '../domain/refusal';
-import type { Database } from './database';
+import type { Database, SqlValue } from './database';
 
 export interface SkippedRow {
   name: string;
@@ -19,19 +19,37 @@ export function tryRow(name: string, onSkip: OnSkip, read: () => void): void {
   }
 }
 
-/** Visits a whole table in pages, so that the screen stays responsive. */
-export async function eachRow<Row>(
+/** Each row as an array of `columns`. They travel as one text, many times faster than row by row. */
+export async function readRows<Row extends SqlValue[]>(
   db: Database,
-  table: 'notes' | 'tasks' | 'sync_files',
+  columns: string,
+  from: string,
+  ...params: SqlValue[]
+): Promise<Row[]> {
+  const sql = `SELECT json_group_array(json_array(${columns})) AS json FROM ${from}`;
+  const result = await db.getFirstAsync<{ json: string }>(sql, ...params);
+  return JSON.parse(result?.json ?? '[]');
+}
+
+/** Visits a table's `data`, and its `extra` column, in pages so that the screen stays responsive. */
+export async function eachRow<Data, Extra extends SqlValue = null>(
+  db: Database,
+  { table, extra = 'NULL' }: { table: 'notes' | 'tasks' | 'sync_files'; extra?: string },
   onSkip: OnSkip,
-  visit: (row: Row) => void,
+  visit: (data: Data, extra: Extra) => void,
 ): Promise<void> {
-  for (let last: number | undefined = 0; last !== undefined;) {
-    const rows: (Row & { position: number; id: string })[] = await db.getAllAsync(
-      `SELECT rowid AS position, * FROM ${table} WHERE rowid > ? ORDER BY rowid LIMIT ${PAGE_ROWS}`,
-      last,
+  const readPage = (after: number) =>
+    readRows<[position: number, id: string, data: string, extra: Extra]>(
+      db,
+      `position, id, CAST(data AS TEXT), ${extra}`,
+      `(SELECT rowid AS position, * FROM ${table} WHERE rowid > ? ORDER BY rowid LIMIT ${PAGE_ROWS})`,
+      after,
     );
-    for (const row of rows) tryRow(`${table}/${row.id}`, onSkip, () => visit(row));
-    last = rows[PAGE_ROWS - 1]?.position;
+  for (let last: number | undefined = 0; last !== undefined;) {
+    const rows = await readPage(last);
+    for (const [, id, data, more] of rows) {
+      tryRow(`${table}/${id}`, onSkip, () => visit(JSON.parse(data), more));
+    }
+    last = rows[PAGE_ROWS - 1]?.[0];
   }
 }

@@ -72,7 +72,10 @@ export async function pull(folder: Folder, since: Cursor, only?: string[]): Prom
   const roles = changed.map(({ path }) => roleOf(path));
   const batches = BATCH_FILES.flatMap(([role, maxFiles]) => {
     const files = changed.filter((_, index) => roles[index] === role);
-    return inBatches(files, maxFiles).map((batch) => ({
+    const groups = inBatches(files, maxFiles);
+    // With the latest logs first, the records that they replace need not be stored.
+    if (role === 'log') groups.reverse();
+    return groups.map((batch) => ({
       role,
       read: () => read(folder, batch, role),
     }));

@@ -3,7 +3,7 @@ import type { Database } from '../db/database';
 import { migrate } from '../db/migrations';
 import { ensureDeviceId } from '../db/repositories/deviceRepository';
 import { eachNote } from '../db/repositories/noteRepository';
-import { readRecordsOfKinds } from '../db/repositories/recordRepository';
+import { readValues } from '../db/repositories/recordRepository';
 import { eachTask, forgetVanishedTasks } from '../db/repositories/taskRepository';
 import type { SkippedRow } from '../db/rows';
 import { titleKey } from '../domain/notes/title';
@@ -28,9 +28,11 @@ async function load(ws: Workspace, db: Database): Promise<Database> {
   await forgetVanishedTasks(db, ws.now() - VANISHED_FOR_MS);
 
   const kinds = Object.keys(ws.records) as ResidentKind[];
-  for (const { kind, key, value } of await readRecordsOfKinds(db, kinds, onSkip)) {
-    if (kind !== 'card') recordsOf(ws, kind).set(key, value);
-  }
+  await Promise.all(
+    kinds.map((kind) =>
+      readValues(db, kind, onSkip, (key, value) => recordsOf(ws, kind).set(key, value)),
+    ),
+  );
 
   const idsByTitle = new Map<string, string[]>();
   await eachNote(db, onSkip, (note) => {

@@ -3,7 +3,7 @@ import { runBatch, type Database } from '../database';
 import { eachRow, type OnSkip } from '../rows';
 
 export function eachNote(db: Database, onSkip: OnSkip, visit: (note: Note) => void) {
-  return eachRow<{ data: string }>(db, 'notes', onSkip, (row) => visit(JSON.parse(row.data)));
+  return eachRow(db, { table: 'notes' }, onSkip, visit);
 }
 
 export function writeNotes(db: Database, notes: readonly Note[]) {

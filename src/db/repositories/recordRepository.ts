@@ -1,21 +1,14 @@
-import type { RecordKind, StoredRecord } from '../../domain/records/recordSchema';
-import { runBatch, type Database } from '../database';
-import { tryRow, type OnSkip } from '../rows';
+import { parseJson } from '../../domain/parseJson';
+import type { RecordKind, RecordValue, StoredRecord } from '../../domain/records/recordSchema';
+import { runBatch, type Database, type SqlValue } from '../database';
+import { readRows, tryRow, type OnSkip } from '../rows';
 
-interface RecordRow {
-  kind: RecordKind;
-  key: string;
-  value: string;
-  stamp: number;
-  device: string;
-}
+type RecordRow = [kind: RecordKind, key: string, value: string, stamp: number, device: string];
 
 /** A change made on this device. Its stamp is raised to `step` above the one that it replaces. */
 export type OwnRecord = StoredRecord & { step: number };
 
 type RecordName = Pick<StoredRecord, 'kind' | 'key'>;
-
-const COLUMNS = 'r.kind, r.key, r.value, r.stamp, r.device';
 
 /** Rows go as arrays with the value already as text, so that SQLite has little JSON to parse. */
 function upsert(db: Database, records: readonly StoredRecord[], dirty: 0 | 1, newStamp: string) {
@@ -36,54 +29,65 @@ function upsert(db: Database, records: readonly StoredRecord[], dirty: 0 | 1, ne
   );
 }
 
-function toRecords<K extends RecordKind>(rows: RecordRow[], onSkip: OnSkip = () => undefined) {
+/** `from` calls the table `r`. A damaged row reads as absent, so the folder's record replaces it. */
+async function select<K extends RecordKind>(db: Database, from: string, param: SqlValue) {
+  const columns = 'r.kind, r.key, CAST(r.value AS TEXT), r.stamp, r.device';
   const records: StoredRecord<K>[] = [];
-  for (const row of rows) {
-    tryRow(`records/${row.kind}/${row.key}`, onSkip, () =>
-      records.push({ ...row, kind: row.kind as K, value: JSON.parse(row.value) }),
-    );
+  for (const [kind, key, text, stamp, device] of await readRows<RecordRow>(
+    db,
+    columns,
+    from,
+    param,
+  )) {
+    const value = parseJson(text);
+    if (value !== undefined) records.push({ kind, key, value, stamp, device } as StoredRecord<K>);
   }
   return records;
 }
 
-export async function readRecordsOfKinds(
+/** The value of each record of one kind, by key. */
+export async function readValues<K extends RecordKind>(
   db: Database,
-  kinds: readonly RecordKind[],
+  kind: K,
   onSkip: OnSkip,
+  visit: (key: string, value: RecordValue<K> | null) => void,
 ) {
-  const rows = await db.getAllAsync<RecordRow>(
-    `SELECT ${COLUMNS} FROM records r WHERE kind IN (SELECT value FROM json_each(?))`,
-    JSON.stringify(kinds),
+  const rows = await readRows<[string, string]>(
+    db,
+    'key, CAST(value AS TEXT)',
+    'records WHERE kind = ?',
+    kind,
   );
-  return toRecords(rows, onSkip);
+  for (const [key, value] of rows) {
+    tryRow(`records/${kind}/${key}`, onSkip, () => visit(key, JSON.parse(value)));
+  }
 }
 
-export async function readRecords(db: Database, names: readonly RecordName[]) {
-  const rows = await db.getAllAsync<RecordRow>(
-    `SELECT ${COLUMNS} FROM json_each(?) j
-     CROSS JOIN records r ON r.kind = j.value ->> 0 AND r.key = j.value ->> 1`,
+export function readRecords(db: Database, names: readonly RecordName[]) {
+  return select(
+    db,
+    'json_each(?) j CROSS JOIN records r ON r.kind = j.value ->> 0 AND r.key = j.value ->> 1',
     JSON.stringify(names.map(({ kind, key }) => [kind, key])),
   );
-  return toRecords(rows);
 }
 
 /** Every card record of these notes, whether or not a line matches it now. */
-export async function readCardRecords(db: Database, noteIds: readonly string[]) {
+export function readCardRecords(db: Database, noteIds: readonly string[]) {
   // Keys start with "<note id>/", and "0" is the character after "/".
-  const rows = await db.getAllAsync<RecordRow>(
-    `SELECT ${COLUMNS} FROM json_each(?) j
+  return select<'card'>(
+    db,
+    `json_each(?) j
      CROSS JOIN records r ON r.kind = 'card' AND r.key > j.value || '/' AND r.key < j.value || '0'`,
     JSON.stringify(noteIds),
   );
-  return toRecords<'card'>(rows);
 }
 
-export async function readDirtyRecords(db: Database, limit: number) {
-  const rows = await db.getAllAsync<RecordRow>(
-    `SELECT ${COLUMNS} FROM records r INDEXED BY records_dirty WHERE dirty = 1 LIMIT ?`,
+export function readDirtyRecords(db: Database, limit: number) {
+  return select(
+    db,
+    '(SELECT * FROM records INDEXED BY records_dirty WHERE dirty = 1 LIMIT ?) r',
     limit,
   );
-  return toRecords(rows);
 }
 
 export async function writeOwnRecords(db: Database, records: readonly OwnRecord[]) {

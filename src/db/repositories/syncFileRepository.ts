@@ -19,8 +19,7 @@ export async function writeMembership(db: Database, { id, joining }: FolderMembe
 
 /** A damaged row is passed over, since its file is then simply read again. */
 export function eachKnownFile<File>(db: Database, visit: (file: File) => void) {
-  const ignore = () => undefined;
-  return eachRow<{ data: string }>(db, 'sync_files', ignore, (row) => visit(JSON.parse(row.data)));
+  return eachRow(db, { table: 'sync_files' }, () => undefined, visit);
 }
 
 export function writeKnownFiles(db: Database, files: readonly { path: string }[]) {

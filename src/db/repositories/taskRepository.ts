@@ -9,8 +9,11 @@ export interface TaskEntry {
 }
 
 export function eachTask(db: Database, onSkip: OnSkip, visit: (entry: TaskEntry) => void) {
-  return eachRow<{ data: string; vanished_at: number | null }>(db, 'tasks', onSkip, (row) =>
-    visit({ task: JSON.parse(row.data), vanishedAt: row.vanished_at }),
+  return eachRow<Task, number | null>(
+    db,
+    { table: 'tasks', extra: 'vanished_at' },
+    onSkip,
+    (task, vanishedAt) => visit({ task, vanishedAt }),
   );
 }
 

@@ -1,7 +1,7 @@
 import { parse as parseYaml } from 'yaml';
+import { parseJson } from '../../domain/parseJson';
 import { Refusal } from '../../domain/refusal';
 import { headerSchema, type Header } from './headerSchema';
-import { parseJson } from './text';
 
 export const HEADER_KEY = 'notes-habit-tracker';
 

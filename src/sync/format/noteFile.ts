@@ -5,7 +5,7 @@ import { frontMatterEnd } from '../../domain/tasks/frontMatter';
 import { dayOfNote, idFromPath, isNamedFor, titleFromPath } from './fileNames';
 import { hasHeader, HEADER_KEY, headerLine, takeHeader } from './header';
 import type { Header } from './headerSchema';
-import { toBytes, toText } from './text';
+import { toBytes, toRoughText, toText } from './text';
 
 /** What a file has around its body that is not ours, and must survive a write. */
 export interface Frame {
@@ -93,7 +93,7 @@ export function writeNoteFile(fields: HeaderFields, text: string, frame: Frame =
 /** True for a file that stops before our header has ended, and so holds no one's writing. */
 export function isStub(bytes: Uint8Array): boolean {
   if (bytes.length > 4096) return false;
-  const text = new TextDecoder().decode(bytes).replaceAll('\r', '');
+  const text = toRoughText(bytes).replaceAll('\r', '');
   if (START.startsWith(text)) return true;
   return text.startsWith(START) && /^[^\n]*(?:\n-{0,2})?$/.test(text.slice(START.length));
 }

@@ -1,6 +1,7 @@
 import { Refusal } from '../../domain/refusal';
 
 const decoder = new TextDecoder('utf-8', { fatal: true, ignoreBOM: true });
+const lenientDecoder = new TextDecoder();
 const encoder = new TextEncoder();
 
 export const toBytes = (text: string): Uint8Array => encoder.encode(text);
@@ -14,11 +15,5 @@ export function toText(bytes: Uint8Array): string {
   }
 }
 
-/** Undefined for anything that is not JSON, such as half a line. */
-export function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
+/** For bytes that may stop in the middle of a character, or be damaged in one place. */
+export const toRoughText = (bytes: Uint8Array): string => lenientDecoder.decode(bytes);

@@ -2,10 +2,11 @@ import { z } from 'zod';
 import { fingerprint } from '../../domain/fingerprint';
 import { idSchema } from '../../domain/notes/idSchema';
 import type { NoteVersion } from '../../domain/notes/note';
+import { parseJson } from '../../domain/parseJson';
 import { Refusal } from '../../domain/refusal';
 import { instantSchema, titleSchema } from './headerSchema';
 import { deviceFolder } from './layout';
-import { parseJson, toBytes, toText } from './text';
+import { toBytes, toText } from './text';
 
 const versionFileSchema = z.object({
   noteId: idSchema,

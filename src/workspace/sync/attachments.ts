@@ -12,7 +12,7 @@ import { transact } from '../transact';
 import { enqueue, type Workspace } from '../workspace';
 import { isUntouched } from './seen';
 
-export type NewAttachment = Pick<AttachmentFields, 'noteId' | 'kind' | 'durationSec'> & {
+type NewAttachment = Pick<AttachmentFields, 'noteId' | 'kind' | 'durationSec'> & {
   /** Without the dot. */
   extension: string;
   bytes: Uint8Array;

@@ -33,6 +33,7 @@ export interface KnownFile {
   /** It stops inside our header, so there is nothing in it to lose. */
   stub?: boolean;
   note?: NoteFacts;
+  /** Only for this device's own logs. */
   log?: { length: number; hash: string };
   versionOf?: string;
 }

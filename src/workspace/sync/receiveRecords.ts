@@ -20,12 +20,11 @@ export function receiveRecords(link: Link, arrivals: readonly Arrival[]): Promis
     const text = completeLines(bytes);
     const before = files.byPath.get(path)?.log;
     // A log only grows, so one of ours that starts differently was cut short by a crash.
-    if (before && logNumber(ws.deviceId, path) > 0) {
-      lostOwn ||= fingerprint(text.slice(0, before.length)) !== before.hash;
-    }
-    const log = readLog(text);
-    files.put({ path, tag, log: logFacts(text), cause: log.fault });
-    return log.records;
+    if (before) lostOwn ||= fingerprint(text.slice(0, before.length)) !== before.hash;
+    const { records, fault } = readLog(text);
+    const log = logNumber(ws.deviceId, path) > 0 ? logFacts(text) : undefined;
+    files.put({ path, tag, log, cause: fault });
+    return records;
   });
   return mergeRecords(ws, records, (tx) => {
     for (const { kind, key } of records) if (kind === 'stripped') followSharedClaim(link, key);
