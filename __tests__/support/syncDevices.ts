@@ -11,7 +11,7 @@ import { testWorkspace } from './testWorkspace';
 export const at = (hour, minute = 0) => new Date(2027, 0, 6, hour, minute).getTime();
 
 /** A workspace over a folder. It syncs only when told, so a device is offline until then. */
-async function attach(opened, folder) {
+export async function attach(opened, folder) {
   const { ws } = opened;
   const link = await openLink(ws, createRemote(folder));
   const unsubscribe = subscribe(ws, (change) => noteChange(link, change));

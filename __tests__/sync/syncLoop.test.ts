@@ -130,6 +130,21 @@ test('a large first read shows progress, and a save does not wait for its end', 
   expect(notesWhenSaved).toBeLessThan(900);
 });
 
+test('an outside edit does not wait for the cards of a first read to be written', async () => {
+  const folder = new MemoryFolder();
+  putText(folder, 'Long.md', Array.from({ length: 7000 }, (_, n) => `- [ ] ${n}`).join('\n'));
+  const opened = await testWorkspace();
+  let wasReadByLastLog = false;
+  folder.watch(([path]) => {
+    if (!path.endsWith('.jsonl')) return;
+    if (!folder.get('Shed.md')) putText(folder, 'Shed.md', 'paint');
+    wasReadByLastLog = opened.ws.titles.has('shed');
+  });
+  const { state } = await running(folder, opened);
+  expect(state().status).toBe('synced');
+  expect(wasReadByLastLog).toBe(true);
+});
+
 test('a file that is not downloaded yet is waited for, and never replaced', async () => {
   const folder = new MemoryFolder();
   putText(folder, 'Pond.md', 'theirs');
