@@ -69,3 +69,7 @@ test('columns fill a wide window, and one nearly fills a phone', () => {
   expect(laneLayoutOf([false, true, false], 900, false).contentWidth).toBe(900);
   expect(laneLayoutOf([false, false], 390, true).offsets[1]).toBe(344);
 });
+
+test('on a phone, a collapsed column leaves room for all of the next', () => {
+  expect(laneLayoutOf([true, false], 390, true).contentWidth).toBe(390);
+});

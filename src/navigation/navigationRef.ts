@@ -23,14 +23,6 @@ export function navigate<Name extends Exclude<keyof StackRoutes, 'Tabs'>>(
   whenReady(() => navigationRef.dispatch({ type: 'NAVIGATE', payload: { name, params } }));
 }
 
-/** Swaps the current screen for another, so that Back skips it. */
-export function replaceScreen<Name extends keyof StackRoutes>(
-  name: Name,
-  params: StackRoutes[Name],
-): void {
-  whenReady(() => navigationRef.dispatch(StackActions.replace(name, params)));
-}
-
 /** Shows a tab, closing whatever is open above the tabs. */
 export function openTab<Name extends TabName>(screen: Name, params?: TabRoutes[Name]): void {
   whenReady(() => navigationRef.dispatch(StackActions.popTo('Tabs', { screen, params })));

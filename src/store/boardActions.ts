@@ -7,8 +7,7 @@ import type { Workspace } from '../workspace/workspace';
 import { showMessage } from './messages';
 import { action, request } from './session';
 
-export type { AddedTask, NewTask } from '../workspace/board/addTasks';
-export type { Destination } from '../workspace/board/moveCards';
+export type { NewTask } from '../workspace/board/addTasks';
 
 export const undo = action(async (ws) => {
   showMessage(`Undone: ${await history.undo(ws)}`, { label: 'Redo', run: () => void redo() });

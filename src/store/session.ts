@@ -10,7 +10,7 @@ import { replayStash, stashDrafts } from '../workspace/notes/stash';
 import type { Workspace } from '../workspace/workspace';
 import { showMessage } from './messages';
 
-export type { Change, Delta } from '../workspace/change';
+export type { Change } from '../workspace/change';
 
 const STASH = 'unsaved-typing';
 

@@ -10,6 +10,7 @@ const useTexts = create<Partial<Record<string, string>>>()(
   persist(() => ({}), { name: 'unsent-text', storage: createJSONStorage(() => preferences) }),
 );
 
+export const unsentText = (key: string) => useTexts.getState()[key] ?? '';
 export const useUnsentText = (key: string) => useTexts((texts) => texts[key] ?? '');
 
 /** Call it at each keystroke. Empty text forgets the key. */

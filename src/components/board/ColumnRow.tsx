@@ -1,6 +1,13 @@
-import { useCallback, useLayoutEffect, useState, useSyncExternalStore } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useLayoutEffect,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { isFiltering } from '../../domain/board/boardFilter';
+import type { Column } from '../../domain/board/columns';
 import { LANE_GAP, LANE_MARGIN, laneLayoutOf } from '../../domain/board/laneLayout';
 import { heightAt, rowsBetween, topOf } from '../../domain/board/rowLayout';
 import { useBoardStore } from '../../store/boardStore';
@@ -39,6 +46,27 @@ export function ColumnRow({ paged }: { paged: boolean }) {
   });
   const [start = 0, end = 0] = inView.split(',').map(Number);
 
+  // Columns out of view catch up after the paint, so that fifty stages answer as fast as five.
+  const later = {
+    columns: useDeferredValue(columns),
+    filtering: useDeferredValue(filtering),
+    spare: useDeferredValue(SPARE_COLUMNS, 0),
+  };
+  const drawColumn = (column: Column, index: number) => {
+    const earlier = later.columns[index];
+    const waits = (index < start || index >= end) && earlier?.stage === column.stage;
+    return (
+      <BoardColumn
+        key={column.stage.id}
+        column={waits ? earlier : column}
+        width={heightAt(offsets, index) - LANE_GAP}
+        completes={index === columns.length - 1}
+        near={index >= start - later.spare && index < end + later.spare}
+        filtering={waits ? later.filtering : filtering}
+      />
+    );
+  };
+
   return (
     <View
       ref={attach}
@@ -60,16 +88,7 @@ export function ColumnRow({ paged }: { paged: boolean }) {
         style={paged && styles.snapping}
         contentContainerStyle={[styles.row, { width: contentWidth }]}
       >
-        {columns.map((column, index) => (
-          <BoardColumn
-            key={column.stage.id}
-            column={column}
-            width={heightAt(offsets, index) - LANE_GAP}
-            completes={index === columns.length - 1}
-            near={index >= start - SPARE_COLUMNS && index < end + SPARE_COLUMNS}
-            filtering={filtering}
-          />
-        ))}
+        {columns.map(drawColumn)}
       </ScrollView>
     </View>
   );

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { positionOf } from '../../domain/board/columns';
-import { setCursor } from '../../store/boardSelectionStore';
+import { cardToward, type Direction } from '../../domain/board/keyMoves';
+import { setCursor, useBoardSelection } from '../../store/boardSelectionStore';
 import { useBoardStore } from '../../store/boardStore';
 import { lanes } from './lanes';
 
@@ -23,4 +24,14 @@ export function revealCard(taskId: string, { focus = false } = {}): boolean {
     useReveal.setState({ scrollTo: taskId, focusOn: focus ? taskId : null });
   }
   return true;
+}
+
+export function cursorPosition() {
+  return positionOf(useBoardStore.getState().columns, useBoardSelection.getState().cursor);
+}
+
+export function focusToward(direction: Direction): void {
+  const from = cursorPosition();
+  const card = cardToward(useBoardStore.getState().columns, from, direction) ?? from?.card;
+  if (card) revealCard(card.task.id, { focus: true });
 }

@@ -1,10 +1,9 @@
-import { positionOf } from '../../domain/board/columns';
-import { cardToward, type Direction } from '../../domain/board/keyMoves';
+import type { Direction } from '../../domain/board/keyMoves';
 import { useKey } from '../../hooks/useKey';
 import type { KeyPress } from '../../platform/keys/keyPress';
 import { redo, undo } from '../../store/boardActions';
 import * as selection from '../../store/boardSelectionStore';
-import { afterMoves, useBoardStore } from '../../store/boardStore';
+import { afterMoves } from '../../store/boardStore';
 import { askToDelete, moveToward, toggleCards } from './cardCommands';
 import { startAdding } from './column/startAdding';
 import { cancelDrag } from './drag/dragController';
@@ -12,7 +11,7 @@ import { useDragState } from './drag/dragState';
 import { isControlFocused } from './focus';
 import { lanes } from './lanes';
 import { openPanel, showDetail, usePanels } from './panels';
-import { revealCard } from './reveal';
+import { cursorPosition, focusToward, revealCard } from './reveal';
 
 const ARROWS: Record<string, Direction> = {
   ArrowUp: 'up',
@@ -21,11 +20,6 @@ const ARROWS: Record<string, Direction> = {
   ArrowRight: 'right',
 };
 
-function cursorPosition() {
-  const { cursor } = selection.useBoardSelection.getState();
-  return positionOf(useBoardStore.getState().columns, cursor);
-}
-
 /** The focus follows a card that an action sends to another column. */
 function refocusAfter(action: Promise<unknown>): void {
   const { cursor } = selection.useBoardSelection.getState();
@@ -33,12 +27,6 @@ function refocusAfter(action: Promise<unknown>): void {
     const unmoved = selection.useBoardSelection.getState().cursor === cursor;
     if (cursor && unmoved && !isControlFocused()) revealCard(cursor, { focus: true });
   });
-}
-
-export function focusToward(direction: Direction): void {
-  const from = cursorPosition();
-  const card = cardToward(useBoardStore.getState().columns, from, direction) ?? from?.card;
-  if (card) revealCard(card.task.id, { focus: true });
 }
 
 function escape(): boolean {

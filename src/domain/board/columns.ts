@@ -4,7 +4,7 @@ import type { BoardCard } from './boardCard';
 import { isFiltering, matcherOf, type BoardFilter } from './boardFilter';
 import type { Stage } from './stageSchema';
 
-export const TUCK_AFTER_DAYS = 14;
+const TUCK_AFTER_DAYS = 14;
 
 export interface Column {
   stage: Stage;

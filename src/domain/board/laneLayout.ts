@@ -23,7 +23,9 @@ export function laneLayoutOf(
   const open = collapsed.filter((isCollapsed) => !isCollapsed).length;
   const taken = (collapsed.length - open) * COLLAPSED_WIDTH + (collapsed.length - 1) * LANE_GAP;
   const share = (viewport - 2 * LANE_MARGIN - taken) / Math.max(1, open);
-  const page = viewport - LANE_MARGIN - (collapsed.length > 1 ? LANE_GAP + PEEK : LANE_MARGIN);
+  // A rail and the whole column after it have to fit one screen.
+  const peek = open < collapsed.length ? COLLAPSED_WIDTH + LANE_MARGIN : PEEK;
+  const page = viewport - LANE_MARGIN - (collapsed.length > 1 ? LANE_GAP + peek : LANE_MARGIN);
   const width = Math.floor(
     paged ? page : Math.max(MIN_WIDTH * fontScale, Math.min(MAX_WIDTH, share)),
   );

@@ -4,6 +4,7 @@ import { PLAIN_STAGE } from '../../domain/board/stages';
 import { unusedColour } from '../../domain/board/unusedColour';
 import { MAX_STAGES } from '../../domain/limits';
 import { titleKey } from '../../domain/notes/title';
+import { parseOrRefuse } from '../../domain/parseOrRefuse';
 import { Refusal } from '../../domain/refusal';
 import { stagesOf } from '../cards';
 import type { Transaction } from '../transaction';
@@ -19,11 +20,7 @@ export type StageSettings = Partial<Omit<StageFields, 'rank'>>;
 const stageAction = (ws: Workspace, plan: (tx: Transaction) => { label: string; edit: Edit }) =>
   undoable(ws, () => [], plan);
 
-function checked(stage: Stage): StageFields {
-  const result = stageSchema.safeParse(stage);
-  if (!result.success) throw new Refusal(result.error.issues[0]?.message);
-  return result.data;
-}
+const checked = (stage: Stage) => parseOrRefuse(stageSchema, stage);
 
 function refuseTakenName(ws: Workspace, { id, name }: Stage): void {
   const holder = stagesOf(ws).find(

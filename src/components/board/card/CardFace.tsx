@@ -13,17 +13,12 @@ interface Props {
   tabIndex: 0 | -1;
 }
 
-/** What a card says: whose sub-task it is, its text, its date, its sub-tasks and its note. */
+/** What a card says: its text, whose sub-task it is, its date, its sub-tasks and its note. */
 export function CardFace({ card, tabIndex }: Props) {
   const { task, parentText, subTasks, subTasksDone } = card;
   const muted = { color: useColours().onSurfaceVariant };
   return (
     <>
-      {parentText !== null && (
-        <Text numberOfLines={1} style={[styles.small, styles.beside, muted]}>
-          {`↳ ${cardName(parentText)}`}
-        </Text>
-      )}
       <TaskText
         text={task.text}
         done={task.done}
@@ -31,6 +26,11 @@ export function CardFace({ card, tabIndex }: Props) {
         followLinks
         style={styles.beside}
       />
+      {parentText !== null && (
+        <Text numberOfLines={1} style={[styles.small, muted]}>
+          {`Part of ${cardName(parentText)}`}
+        </Text>
+      )}
       <CardFacts>
         {task.dueDate && <DueChip dueDate={task.dueDate} done={task.done} />}
         {subTasks > 0 && (

@@ -8,7 +8,7 @@ import { Icon } from '../../Icon';
 import { IconButton } from '../../IconButton';
 import { MenuButton } from '../../MenuButton';
 import { SectionLabel } from '../../SectionLabel';
-import { setAddingTo } from '../panels';
+import { setAddingTo, usePanels } from '../panels';
 import { columnMenuItems } from './columnMenuItems';
 import { CountBadge } from './CountBadge';
 
@@ -19,12 +19,13 @@ interface Props {
 }
 
 const ColumnButtons = memo(function ColumnButtons({ stage }: Pick<Column, 'stage'>) {
+  const adding = usePanels((state) => state.addingTo === stage.id);
   return (
     <>
       <IconButton
-        icon="plus"
-        label={`Add a task to ${stage.name}`}
-        onPress={() => setAddingTo(stage.id)}
+        icon={adding ? 'close' : 'plus'}
+        label={adding ? 'Close quick add' : `Add a task to ${stage.name}`}
+        onPress={() => setAddingTo(adding ? null : stage.id)}
       />
       <MenuButton
         icon="dots-horizontal"

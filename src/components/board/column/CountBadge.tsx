@@ -23,6 +23,7 @@ export function CountBadge({ column, filtering, testID }: Props) {
 const styles = StyleSheet.create({
   badge: {
     minWidth: 22,
+    flexShrink: 0,
     paddingHorizontal: 6,
     borderRadius: radius.md,
     overflow: 'hidden',

@@ -1,34 +1,38 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, Text, View, type TextInput } from 'react-native';
 import type { Stage } from '../../../domain/board/stageSchema';
 import type { Day } from '../../../domain/dates/day';
 import { messageOf } from '../../../domain/refusal';
 import { useToday } from '../../../hooks/useToday';
+import { rememberFocus } from '../../../platform/focus';
 import { useBoardStore } from '../../../store/boardStore';
+import { keepUnsentText, unsentText, useUnsentText } from '../../../store/unsentText';
 import { space } from '../../../theme/metrics';
 import { useColours } from '../../../theme/useColours';
 import { Button } from '../../Button';
 import { CardSurface } from '../../CardSurface';
-import { IconButton } from '../../IconButton';
 import { DueDateButton } from '../../tasks/DueDateButton';
 import { TextField } from '../../TextField';
 import { setAddingTo } from '../panels';
 import { addCard } from './addCard';
 
-/** What was typed and not added waits here, should the form close or move to another column. */
-let unsent = '';
+/** One for all columns, so that what was typed follows the form to another. */
+const UNSENT_KEY = 'quick-add';
 
 export function QuickAdd({ stage }: { stage: Stage }) {
   const color = useColours().onSurfaceVariant;
   const today = useToday();
   const noteTitle = useBoardStore((state) => state.filterTitle);
   const field = useRef<TextInput>(null);
-  const [text, setText] = useState(unsent);
+  const text = useUnsentText(UNSENT_KEY);
   const [dueDate, setDueDate] = useState<Day | null>(null);
   const [error, setError] = useState<string | null>(null);
+  // While rendering, since the field has the focus by the time an effect runs.
+  const [restoreFocus] = useState(rememberFocus);
+  useEffect(() => restoreFocus, [restoreFocus]);
 
   function type(next: string) {
-    setText((unsent = next));
+    keepUnsentText(UNSENT_KEY, next);
     setError(null);
   }
 
@@ -39,7 +43,7 @@ export function QuickAdd({ stage }: { stage: Stage }) {
     type('');
     setDueDate(null);
     addCard({ text, dueDate, stageId: stage.id }).catch((failure) => {
-      type([text, unsent].filter(Boolean).join(' '));
+      type([text, unsentText(UNSENT_KEY)].filter(Boolean).join(' '));
       setDueDate(dueDate);
       setError(messageOf(failure));
     });
@@ -73,10 +77,7 @@ export function QuickAdd({ stage }: { stage: Stage }) {
             field.current?.focus();
           }}
         />
-        <View style={styles.end}>
-          <IconButton icon="close" label="Close quick add" onPress={() => setAddingTo(null)} />
-          <Button kind="filled" label="Add" onPress={submit} />
-        </View>
+        <Button kind="filled" label="Add" onPress={submit} />
       </View>
     </CardSurface>
   );
@@ -85,6 +86,10 @@ export function QuickAdd({ stage }: { stage: Stage }) {
 const styles = StyleSheet.create({
   form: { gap: 6, marginHorizontal: space.sm, marginVertical: space.xs, padding: space.sm },
   destination: { fontSize: 12, paddingHorizontal: space.xs },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
-  end: { flexDirection: 'row', marginLeft: 'auto' },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: space.xs,
+  },
 });

@@ -18,10 +18,13 @@ export function Sliding({ index, count, shift, opacity, aside, onHeight, childre
   const report = useEffectEvent(onHeight);
   useEffect(() => {
     const element = row.current!;
-    // After the frame, since rows that a new height brings into view cannot be observed within it.
-    listeners.set(element, (height) => setTimeout(() => element.isConnected && report(height)));
-    sizes.observe(element);
-    return () => sizes.unobserve(element);
+    listeners.set(element, (height) => report(height));
+    // A new height can bring more rows into view, and those cannot be observed within that frame.
+    const frame = requestAnimationFrame(() => sizes.observe(element));
+    return () => {
+      cancelAnimationFrame(frame);
+      sizes.unobserve(element);
+    };
   }, []);
 
   const slide = shift !== null && {

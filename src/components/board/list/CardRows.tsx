@@ -22,7 +22,7 @@ export function CardRows({ column, view }: { column: Column; view: RefObject<Vie
   const { stage, cards } = column;
   const scroller = columnScroller(stage.id);
   const opening = useOpening(stage.id);
-  const { offsets, start, end, measure } = useCardWindow(cards, scroller, opening !== null);
+  const { offsets, start, end, measure } = useCardWindow(cards, scroller, opening);
   const settle = useScrollToCard(cards, offsets, scroller);
   const { selected, selecting, cursor } = useBoardSelection();
   const focusOn = useReveal((state) => state.focusOn);

@@ -2,7 +2,7 @@ import { useLayoutEffect, useMemo, useSyncExternalStore } from 'react';
 import { Dimensions, Platform } from 'react-native';
 import type { BoardCard } from '../../../domain/board/boardCard';
 import { offsetsAfter, resizeRow, rowsBetween, topOf } from '../../../domain/board/rowLayout';
-import type { Offsets } from '../../../domain/board/rowLayout';
+import type { Offsets, Opening } from '../../../domain/board/rowLayout';
 import type { Scroller } from './Scroller';
 
 /** A card of one line and the space under it. */
@@ -29,13 +29,17 @@ function offsetsIn(scroller: Scroller, rows: readonly BoardCard[]): Offsets {
   return offsets;
 }
 
-function rangeOf(offsets: Offsets, scroller: Scroller, batch: number): string {
+function rangeOf(offsets: Offsets, scroller: Scroller, opening: Opening | null): string {
   const viewport = scroller.viewport || Dimensions.get('window').height;
   const top = Math.min(scroller.position, topOf(offsets, Infinity) + END_SPACE - viewport);
+  // The rows under a lifted card close up, which brings more into view.
+  const bottom =
+    Math.max(0, top) + viewport + (opening && opening.from !== null ? opening.height : 0);
   // A list at rest at its top draws no more than shows, which is what a filter key waits for.
-  if (top <= 0) return `0 ${rowsBetween(offsets, 0, viewport).end}`;
+  if (top <= 0) return `0 ${rowsBetween(offsets, 0, bottom).end}`;
 
-  const needed = rowsBetween(offsets, top - OVERSCAN, top + viewport + OVERSCAN);
+  const batch = opening ? 1 : SCROLL_BATCH;
+  const needed = rowsBetween(offsets, top - OVERSCAN, bottom + OVERSCAN);
   const end = Math.min(offsets.length - 1, Math.ceil(needed.end / batch) * batch);
   // A steady number of rows, so that some leave in the same frame as others come.
   const steady = Math.ceil((viewport + 2 * OVERSCAN) / USUAL_HEIGHT) + batch;
@@ -46,14 +50,17 @@ function rangeOf(offsets: Offsets, scroller: Scroller, batch: number): string {
  * Which cards of a column to draw. They are laid out in the normal flow between two spacers, so they
  * paint in the right place at once; measuring them afterwards only refines the offsets.
  */
-export function useCardWindow(cards: readonly BoardCard[], scroller: Scroller, dragging: boolean) {
+export function useCardWindow(
+  cards: readonly BoardCard[],
+  scroller: Scroller,
+  opening: Opening | null,
+) {
   const offsets = useMemo(() => offsetsIn(scroller, cards), [scroller, cards]);
   useLayoutEffect(
     () => scroller.setContent(topOf(offsets, Infinity) + END_SPACE),
     [offsets, scroller],
   );
-  const batch = dragging ? 1 : SCROLL_BATCH;
-  const range = useSyncExternalStore(scroller.subscribe, () => rangeOf(offsets, scroller, batch));
+  const range = useSyncExternalStore(scroller.subscribe, () => rangeOf(offsets, scroller, opening));
   const [start = 0, end = 0] = range.split(' ').map(Number);
 
   function measure(taskId: string, index: number, height: number) {

@@ -1,7 +1,9 @@
 import { NO_FILTER } from '../../../domain/board/boardFilter';
 import { countOfCards } from '../../../domain/board/boardWords';
 import { useBoardStore } from '../../../store/boardStore';
+import { useColours } from '../../../theme/useColours';
 import { Button } from '../../Button';
+import { Icon } from '../../Icon';
 import { SectionLabel } from '../../SectionLabel';
 import { Sheet } from '../../Sheet';
 import { closePanel } from '../panels';
@@ -11,6 +13,7 @@ import { SourcePicker } from './SourcePicker';
 
 export function FilterSheet() {
   const { filter, columns } = useBoardStore();
+  const { primary } = useColours();
   const matching = columns.reduce((all, column) => all + column.matching, 0);
   return (
     <Sheet
@@ -29,7 +32,7 @@ export function FilterSheet() {
       <SourcePicker
         label="Find a note"
         verb="Filter on"
-        chosenNoteId={filter.noteId}
+        markOf={({ noteId }) => noteId === filter.noteId && <Icon name="check" colour={primary} />}
         onPick={({ noteId }) => applyFilter({ noteId: noteId === filter.noteId ? null : noteId })}
       />
     </Sheet>

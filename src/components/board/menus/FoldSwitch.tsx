@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { setFoldSubTasks, useBoardStore } from '../../../store/boardStore';
 import { useColours } from '../../../theme/useColours';
 import { Icon } from '../../Icon';
@@ -21,7 +22,9 @@ export function FoldSwitch() {
         />
       }
       onPress={() => setFoldSubTasks(!on)}
-      style={{ paddingHorizontal: 0 }}
+      style={styles.row}
     />
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: 0 } });

@@ -45,20 +45,24 @@ export function OptionsSheet() {
     >
       <FoldSwitch />
       <SectionLabel>Hidden from the board</SectionLabel>
-      <Text style={{ color }}>
-        Keep shopping lists and templates off the board. Their tasks stay in the list.
-      </Text>
-      {hiddenKeys.length > 0 && (
+      {hiddenKeys.length === 0 ? (
+        <Text style={{ color }}>Nothing is hidden.</Text>
+      ) : (
         <View>
           {hiddenKeys.map((key) => (
             <HiddenRow key={key} hiddenKey={key} />
           ))}
         </View>
       )}
+      <SectionLabel>Hide a note or folder</SectionLabel>
+      <Text style={{ color }}>
+        Keep shopping lists and templates off the board. Their tasks stay in the list.
+      </Text>
       <SourcePicker
         withFolders
-        label="Find a note or folder to hide"
+        label="Find one to hide"
         verb="Hide"
+        markOf={() => <Icon name="eye-off-outline" />}
         onPick={({ key }) => void setHidden(key, true)}
       />
     </Sheet>

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { cardSources, sourcesNamed, type CardSource } from '../../../domain/board/cardSources';
 import { useBoardStore } from '../../../store/boardStore';
@@ -6,7 +6,6 @@ import { useNotesStore } from '../../../store/notesStore';
 import { useTasksStore } from '../../../store/tasksStore';
 import { space } from '../../../theme/metrics';
 import { useColours } from '../../../theme/useColours';
-import { Icon } from '../../Icon';
 import { ListRow } from '../../ListRow';
 import { TextField } from '../../TextField';
 
@@ -18,12 +17,13 @@ interface Props {
   withFolders?: boolean;
   /** Goes before each name for a screen reader, to say what a press does. */
   verb: string;
-  chosenNoteId?: string | null;
+  /** Drawn at the end of a row. */
+  markOf: (source: CardSource) => ReactNode;
   onPick: (source: CardSource) => void;
 }
 
 /** Finds one of the notes, or folders, that have cards on the board. */
-export function SourcePicker({ label, withFolders, verb, chosenNoteId, onPick }: Props) {
+export function SourcePicker({ label, withFolders, verb, markOf, onPick }: Props) {
   const colours = useColours();
   const [query, setQuery] = useState('');
   const [tasks, notes] = [useTasksStore(), useNotesStore()];
@@ -39,7 +39,7 @@ export function SourcePicker({ label, withFolders, verb, chosenNoteId, onPick }:
   const more = found.length - SHOWN;
 
   return (
-    <View>
+    <View style={styles.picker}>
       <TextField
         hideLabel
         label={label}
@@ -56,9 +56,7 @@ export function SourcePicker({ label, withFolders, verb, chosenNoteId, onPick }:
           detail={[`${source.tasks} ${source.tasks === 1 ? 'task' : 'tasks'}`, source.folder]
             .filter(Boolean)
             .join(' · ')}
-          trailing={
-            source.noteId === chosenNoteId && <Icon name="check" colour={colours.primary} />
-          }
+          trailing={markOf(source)}
           onPress={() => onPick(source)}
           style={styles.row}
         />
@@ -73,6 +71,7 @@ export function SourcePicker({ label, withFolders, verb, chosenNoteId, onPick }:
 }
 
 const styles = StyleSheet.create({
+  picker: { gap: space.xs },
   row: { paddingHorizontal: space.sm },
   remark: { padding: space.sm, fontSize: 14 },
 });

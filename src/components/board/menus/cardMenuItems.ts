@@ -10,6 +10,9 @@ import { askToDelete, moveTo, moveToStage } from '../cardCommands';
 import { openPanel } from '../panels';
 import { applyFilter } from '../toolbar/applyFilter';
 
+/** More would push the other actions out of sight, so they get a menu of their own. */
+const MOST_STAGES_LISTED = 6;
+
 export function stageItems(columns: readonly Column[], ids: ReadonlySet<string>, colours: Palette) {
   return columns.map(({ stage }): MenuItem => ({
     label: `Move to ${stage.name}`,
@@ -34,8 +37,13 @@ export function cardMenuItems(
     disabled: column.stage.order === 'due',
     run: () => moveTo(ids, { stageId: column.stage.id, spot }, { follow: 'no' }),
   });
+  const chooseStage: MenuItem = {
+    label: 'Move to another stage',
+    icon: 'arrow-right',
+    run: () => openPanel({ kind: 'move', taskIds: [...ids], anchor }),
+  };
   return [
-    ...stageItems(others, ids, colours),
+    ...(others.length > MOST_STAGES_LISTED ? [chooseStage] : stageItems(others, ids, colours)),
     { ...toEnd('top'), section: true },
     toEnd('bottom'),
     {

@@ -12,6 +12,7 @@ import { IconButton } from '../../IconButton';
 import { MenuButton } from '../../MenuButton';
 import { openPanel } from '../panels';
 import { FilterField } from './FilterField';
+import { useIsNarrow } from './useIsNarrow';
 
 const MENU: MenuItem[] = [
   { label: 'Undo', icon: 'undo', run: () => void afterMoves(undo) },
@@ -32,7 +33,8 @@ const KEYS: MenuItem = {
 };
 
 export function BoardToolbar({ filterRef }: { filterRef: Ref<TextInput> }) {
-  const compact = useLayout() === 'phone';
+  const layout = useLayout();
+  const compact = useIsNarrow();
   const Action = compact ? IconButton : Button;
   return (
     <View style={[styles.bar, !compact && styles.roomy]}>
@@ -40,8 +42,8 @@ export function BoardToolbar({ filterRef }: { filterRef: Ref<TextInput> }) {
       <Action icon="filter-variant" label="Filters" onPress={() => openPanel({ kind: 'filter' })} />
       <View style={styles.end}>
         <Action icon="checkbox-multiple-marked-outline" label="Select" onPress={startSelecting} />
-        {!compact && (
-          <Button
+        {layout !== 'phone' && (
+          <Action
             icon="view-column-outline"
             label="Edit stages"
             onPress={() => openPanel({ kind: 'stages' })}

@@ -5,7 +5,7 @@ import { radius, space, TOUCH_TARGET } from '../../../theme/metrics';
 import { useColours } from '../../../theme/useColours';
 import { Icon } from '../../Icon';
 import { IconButton } from '../../IconButton';
-import { focusToward } from '../useBoardKeys';
+import { focusToward } from '../reveal';
 import { applyFilter } from './applyFilter';
 
 export function FilterField({ ref }: { ref: Ref<TextInput> }) {

@@ -1,16 +1,28 @@
-import { ScrollView, StyleSheet, Text, View } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
 import { isFiltering, NO_FILTER } from '../../../domain/board/boardFilter';
 import { countOfCards, dueFilterWords } from '../../../domain/board/boardWords';
 import { LANE_MARGIN } from '../../../domain/board/laneLayout';
 import { useToday } from '../../../hooks/useToday';
 import { useBoardStore } from '../../../store/boardStore';
-import { space } from '../../../theme/metrics';
+import { space, TOUCH_TARGET } from '../../../theme/metrics';
 import { useColours } from '../../../theme/useColours';
 import { Button } from '../../Button';
+import { IconButton } from '../../IconButton';
 import { PillChip } from '../../PillChip';
 import { applyFilter } from './applyFilter';
+import { useIsNarrow } from './useIsNarrow';
 
-const CLEAR = <Button label="Clear filters" onPress={() => applyFilter(NO_FILTER)} />;
+const ClearButton = memo(function ClearButton() {
+  const Action = useIsNarrow() ? IconButton : Button;
+  return (
+    <Action
+      icon="filter-variant-remove"
+      label="Clear filters"
+      onPress={() => applyFilter(NO_FILTER)}
+    />
+  );
+});
 
 function Removable({ label, onRemove }: { label: string; onRemove: () => void }) {
   return (
@@ -35,11 +47,7 @@ export function FilterSummary() {
   const sum = (count: 'matching' | 'total') => columns.reduce((all, each) => all + each[count], 0);
   return (
     <View testID="filter-summary" style={styles.row}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
-      >
+      <View style={styles.chips}>
         <Text role="status" style={[styles.count, { color }]}>
           {`${sum('matching')} of ${countOfCards(sum('total'))}`}
         </Text>
@@ -52,15 +60,29 @@ export function FilterSummary() {
             onRemove={() => applyFilter({ due: null })}
           />
         )}
-      </ScrollView>
-      {CLEAR}
+      </View>
+      <ClearButton />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingRight: space.xs, paddingBottom: space.sm },
-  chips: { alignItems: 'center', gap: space.sm, paddingLeft: LANE_MARGIN },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingRight: space.xs,
+    paddingBottom: space.sm,
+  },
+  chips: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: LANE_MARGIN,
+  },
   count: { fontSize: 14, fontWeight: '600', paddingHorizontal: space.xs },
   chip: { maxWidth: 220 },
 });

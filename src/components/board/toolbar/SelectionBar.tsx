@@ -2,7 +2,6 @@ import { useRef } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { cardsAmong } from '../../../domain/board/columns';
 import { LANE_MARGIN } from '../../../domain/board/laneLayout';
-import { useLayout } from '../../../hooks/useLayout';
 import { clearSelection, useBoardSelection } from '../../../store/boardSelectionStore';
 import { useBoardStore } from '../../../store/boardStore';
 import { radius, space } from '../../../theme/metrics';
@@ -12,6 +11,7 @@ import { IconButton } from '../../IconButton';
 import { measureAnchor } from '../../overlay/anchor';
 import { toggleCards } from '../cardCommands';
 import { openPanel } from '../panels';
+import { useIsNarrow } from './useIsNarrow';
 
 /** Takes the toolbar's place, at its height, while cards are selected. */
 export function SelectionBar() {
@@ -22,7 +22,7 @@ export function SelectionBar() {
       selected.size > 0 && cardsAmong(columns, selected).every(({ task }) => task.done),
   );
   const actions = useRef<View>(null);
-  const Action = useLayout() === 'phone' ? IconButton : Button;
+  const Action = useIsNarrow() ? IconButton : Button;
   const disabled = selected.size === 0;
   const open = (kind: 'move' | 'date') =>
     measureAnchor(actions.current, (anchor) => openPanel({ kind, taskIds: [...selected], anchor }));
