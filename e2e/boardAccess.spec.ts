@@ -48,3 +48,41 @@ for (const { name, use } of LOOKS) {
     });
   });
 }
+
+test('the focus stays in the column when its card is deleted or sent away', async ({ app }) => {
+  const { page } = app;
+  const board = await openBoard(
+    app,
+    { 'Jobs.md': `${tasks('A', 'B')}  ${tasks('B1', 'C', 'D')}` },
+    5,
+  );
+  await board.card('B').focus();
+  await page.keyboard.press('Delete');
+  await board.button('Delete').press('Enter');
+  await expect(board.card('C')).toBeFocused();
+
+  await board.choose('Card menu: C', 'Move to Doing');
+  await expect(board.card('D')).toBeFocused();
+  await board.expectCards({ 'To do': ['A', 'D'], Doing: ['C'] });
+});
+
+test('Space ticks no card once the focus has gone to another control', async ({ app }) => {
+  const board = await openBoard(app, { 'Jobs.md': tasks('A', 'B') }, 2);
+  await board.card('B').focus();
+  await board.choose('Column menu: Doing', 'Collapse');
+  await expect(board.button(/^Expand Doing/)).toBeVisible();
+  await app.page.keyboard.press('Space');
+  await app.page.keyboard.press('ArrowDown');
+  await expect(board.card('A')).toBeFocused();
+  await app.page.keyboard.press('Space');
+  await board.expectCards({ 'To do': ['B'], Done: ['A'] });
+});
+
+test('unsent text in quick add outlives the app', async ({ app }) => {
+  const board = await openBoard(app, { 'Jobs.md': tasks('A') }, 1);
+  await board.button('Add a task to To do').click();
+  await app.page.keyboard.type('Half a thou');
+  await app.restart();
+  await board.button('Add a task to Doing').click();
+  await expect(app.page.getByLabel('New task in Doing')).toHaveValue('Half a thou');
+});

@@ -132,3 +132,18 @@ test('of two identical lines, each card keeps to its own', async ({ app }) => {
     .toContain('- [x] Water fern\n- [ ] Water fern\n');
   await board.expectCounts(0, 1, 1);
 });
+
+test('the cards that close up behind a lifted one still fill their column', async ({ app }) => {
+  const tall = 'A card of four lines. '.repeat(12).trim();
+  const board = await openBoard(app, { 'Jobs.md': tasks(tall, ...numbered('Job', 30)) }, 31);
+  const mouse = await pointerOf(app.page, 'mouse');
+  await mouse.lift(board.card(tall));
+  await mouse.moveTo(await pointIn(board.column('Doing')));
+  const { y: bottom } = await pointIn(board.column('To do'), 1);
+  const last = board.column('To do').getByTestId('board-card').last();
+  // Once the slide is over.
+  await expect
+    .poll(() => last.evaluate((card) => card.parentElement!.getAnimations().length))
+    .toBe(0);
+  expect((await pointIn(last, 1)).y).toBeGreaterThan(bottom - 10);
+});

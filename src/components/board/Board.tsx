@@ -3,7 +3,12 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { cardsAmong } from '../../domain/board/columns';
 import { useLayout } from '../../hooks/useLayout';
 import { useToday } from '../../hooks/useToday';
-import { clearSelection, keepSelected, useBoardSelection } from '../../store/boardSelectionStore';
+import {
+  clearSelection,
+  keepSelected,
+  setCursor,
+  useBoardSelection,
+} from '../../store/boardSelectionStore';
 import { refreshColumns, useBoardStore } from '../../store/boardStore';
 import { KeyboardAvoidingView } from '../input';
 import { Loading } from '../Loading';
@@ -21,6 +26,9 @@ import { StageStrip } from './toolbar/StageStrip';
 import { useBoardKeys } from './useBoardKeys';
 
 const boardRef = zoneRef(zones.areas, 'board');
+
+/** Once another control has had the focus, no key may act on a card that shows no sign of it. */
+const leaveCards = () => setCursor(null);
 
 function dropUnseenFromSelection(): void {
   const { selected } = useBoardSelection.getState();
@@ -49,7 +57,7 @@ export function Board() {
   if (!ready) return <Loading />;
   return (
     <View style={styles.row}>
-      <View ref={boardRef} testID="board" style={styles.board}>
+      <View ref={boardRef} testID="board" onFocus={leaveCards} style={styles.board}>
         {selecting ? <SelectionBar /> : <BoardToolbar filterRef={filterField} />}
         <FilterSummary />
         <EmptyBoardHint />

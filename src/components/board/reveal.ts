@@ -1,8 +1,9 @@
 import { create } from 'zustand';
 import { positionOf } from '../../domain/board/columns';
-import { cardToward, type Direction } from '../../domain/board/keyMoves';
+import { cardLeftNear, cardToward, type Direction } from '../../domain/board/keyMoves';
 import { setCursor, useBoardSelection } from '../../store/boardSelectionStore';
 import { useBoardStore } from '../../store/boardStore';
+import { isControlFocused } from './focus';
 import { lanes } from './lanes';
 
 interface Reveal {
@@ -34,4 +35,13 @@ export function focusToward(direction: Direction): void {
   const from = cursorPosition();
   const card = cardToward(useBoardStore.getState().columns, from, direction) ?? from?.card;
   if (card) revealCard(card.task.id, { focus: true });
+}
+
+/** Runs an action that takes cards out of their place, and leaves the focus on a card that remains. */
+export async function leavingFocusBehind(ids: ReadonlySet<string>, act: () => unknown) {
+  const from = cursorPosition();
+  const next = from && ids.has(from.card.task.id) && cardLeftNear(from, ids);
+  await act();
+  // Once the cards have gone from the screen, and a closing menu has handed the focus back.
+  if (next) setTimeout(() => isControlFocused() || revealCard(next.task.id, { focus: true }));
 }

@@ -13,11 +13,12 @@ interface Props extends Omit<TextProps, 'children'> {
   done?: boolean;
   /** Makes links followable. Leave it out inside something that is itself pressed. */
   followLinks?: boolean;
+  linkTabIndex?: 0 | -1;
 }
 
 /** A task's text, with its inline Markdown and links drawn. */
 export const TaskText = memo(function TaskText(props: Props) {
-  const { text, done, followLinks, style, ...rest } = props;
+  const { text, done, followLinks, linkTabIndex, style, ...rest } = props;
   const colours = useColours();
   const shown = rest.numberOfLines ? text.slice(0, rest.numberOfLines * CHARACTERS_PER_LINE) : text;
 
@@ -29,7 +30,14 @@ export const TaskText = memo(function TaskText(props: Props) {
       code && [styles.code, { backgroundColor: colours.surfaceVariant }],
     ];
     return (note ?? url) ? (
-      <TextLink key={index} note={note} url={url} followable={followLinks} style={look}>
+      <TextLink
+        key={index}
+        note={note}
+        url={url}
+        followable={followLinks}
+        tabIndex={linkTabIndex}
+        style={look}
+      >
         {text}
       </TextLink>
     ) : (

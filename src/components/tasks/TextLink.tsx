@@ -7,6 +7,7 @@ interface Props extends TextProps {
   note?: string;
   url?: string;
   followable?: boolean;
+  tabIndex?: 0 | -1;
 }
 
 /** A link inside a task's text. One that leads to no note is muted and dashed. */

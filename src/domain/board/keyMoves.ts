@@ -22,6 +22,12 @@ export function cardToward(
   return next?.cards[Math.min(from.index, next.cards.length - 1)];
 }
 
+/** The card that takes over from the one at `from` when the `leaving` cards go. */
+export function cardLeftNear({ column, index }: Position, leaving: ReadonlySet<string>) {
+  const stays = (card: BoardCard) => !leaving.has(card.task.id);
+  return column.cards.slice(index).find(stays) ?? column.cards.slice(0, index).findLast(stays);
+}
+
 /** Where one step takes the `moving` cards, led by the one at `from`. Null at the board's edge. */
 export function landingToward(
   columns: readonly Column[],

@@ -5,7 +5,9 @@ export const LANE_MARGIN = 12;
 const COLLAPSED_WIDTH = 48;
 /** How much of the next column shows on a phone. */
 const PEEK = 34;
-const [MIN_WIDTH, MAX_WIDTH] = [232, 420];
+const [MIN_WIDTH, MAX_WIDTH] = [216, 420];
+/** Columns that have to scroll anyway gain nothing by being narrow. */
+const SCROLLING_WIDTH = 280;
 
 export interface LaneLayout {
   /** Each column's left edge, counted from the first's. */
@@ -26,9 +28,9 @@ export function laneLayoutOf(
   // A rail and the whole column after it have to fit one screen.
   const peek = open < collapsed.length ? COLLAPSED_WIDTH + LANE_MARGIN : PEEK;
   const page = viewport - LANE_MARGIN - (collapsed.length > 1 ? LANE_GAP + peek : LANE_MARGIN);
-  const width = Math.floor(
-    paged ? page : Math.max(MIN_WIDTH * fontScale, Math.min(MAX_WIDTH, share)),
-  );
+  const fits = share >= MIN_WIDTH * fontScale;
+  const beside = fits ? Math.min(MAX_WIDTH * fontScale, share) : SCROLLING_WIDTH * fontScale;
+  const width = Math.floor(paged ? page : Math.min(page, beside));
   const offsets = offsetsOf(
     collapsed,
     (isCollapsed) => (isCollapsed ? COLLAPSED_WIDTH : width) + LANE_GAP,

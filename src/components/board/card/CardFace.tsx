@@ -24,6 +24,7 @@ export function CardFace({ card, tabIndex }: Props) {
         done={task.done}
         numberOfLines={4}
         followLinks
+        linkTabIndex={tabIndex}
         style={styles.beside}
       />
       {parentText !== null && (

@@ -1,10 +1,10 @@
 // Plain elements. A scroll draws a card every few frames, and four Pressables each do not fit in one.
-import type { MouseEvent, ReactNode, Ref } from 'react';
+import type { ReactNode, Ref, SyntheticEvent } from 'react';
 import './cardCss.web';
 import type { CardShellProps, ControlProps } from './cardParts';
 
-/** A press on a control is not also a press on its card. */
-const only = (act: () => void) => (event: MouseEvent) => {
+/** Keeps an event from what lies around its target: a control's card, or a card's board. */
+const only = (act: () => void) => (event: SyntheticEvent) => {
   event.stopPropagation();
   act();
 };
@@ -26,7 +26,7 @@ export function CardShell({
       aria-label={label}
       tabIndex={tabIndex}
       className={`card${lit ? ' card-lit' : ''}${selected ? ' card-selected' : ''}`}
-      onFocus={on.onFocus}
+      onFocus={only(on.onFocus)}
       onClick={on.onPress}
       onContextMenu={(event) => {
         event.preventDefault();

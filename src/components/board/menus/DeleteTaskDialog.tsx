@@ -1,9 +1,10 @@
 import { cardName } from '../../../domain/board/boardWords';
 import { deleteTask } from '../../../store/boardActions';
 import { useNote } from '../../../store/notesStore';
-import { useTask } from '../../../store/tasksStore';
+import { tasksOfNote, useTask } from '../../../store/tasksStore';
 import { ConfirmDialog } from '../../ConfirmDialog';
 import { closePanel } from '../panels';
+import { leavingFocusBehind } from '../reveal';
 
 export function DeleteTaskDialog({ taskId, nestedLines }: { taskId: string; nestedLines: number }) {
   const task = useTask(taskId);
@@ -22,7 +23,11 @@ export function DeleteTaskDialog({ taskId, nestedLines }: { taskId: string; nest
       onCancel={closePanel}
       onConfirm={() => {
         closePanel();
-        void deleteTask(taskId);
+        const going = tasksOfNote(task.noteId).filter(
+          ({ lineIndex }) =>
+            lineIndex >= task.lineIndex && lineIndex <= task.lineIndex + nestedLines,
+        );
+        void leavingFocusBehind(new Set(going.map(({ id }) => id)), () => deleteTask(taskId));
       }}
     />
   );

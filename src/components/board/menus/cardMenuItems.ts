@@ -8,6 +8,7 @@ import type { MenuItem } from '../../ActionMenu';
 import type { Anchor } from '../../overlay/anchor';
 import { askToDelete, moveTo, moveToStage } from '../cardCommands';
 import { openPanel } from '../panels';
+import { leavingFocusBehind } from '../reveal';
 import { applyFilter } from '../toolbar/applyFilter';
 
 /** More would push the other actions out of sight, so they get a menu of their own. */
@@ -18,7 +19,7 @@ export function stageItems(columns: readonly Column[], ids: ReadonlySet<string>,
     label: `Move to ${stage.name}`,
     icon: 'circle-medium',
     iconColour: colours.stages[stage.colour].ink,
-    run: () => moveToStage(ids, stage.id, { follow: 'no' }),
+    run: () => void leavingFocusBehind(ids, () => moveToStage(ids, stage.id, { follow: 'no' })),
   }));
 }
 
@@ -35,7 +36,10 @@ export function cardMenuItems(
     label: `Move to ${spot}`,
     icon: spot === 'top' ? 'arrow-collapse-up' : 'arrow-collapse-down',
     disabled: column.stage.order === 'due',
-    run: () => moveTo(ids, { stageId: column.stage.id, spot }, { follow: 'no' }),
+    run: () =>
+      void leavingFocusBehind(ids, () =>
+        moveTo(ids, { stageId: column.stage.id, spot }, { follow: 'no' }),
+      ),
   });
   const chooseStage: MenuItem = {
     label: 'Move to another stage',

@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import type { RefObject } from 'react';
 import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 import { LANE_MARGIN } from '../../../domain/board/laneLayout';
 import { useLayout } from '../../../hooks/useLayout';
@@ -32,7 +32,7 @@ const KEYS: MenuItem = {
   run: () => openPanel({ kind: 'keys' }),
 };
 
-export function BoardToolbar({ filterRef }: { filterRef: Ref<TextInput> }) {
+export function BoardToolbar({ filterRef }: { filterRef: RefObject<TextInput | null> }) {
   const layout = useLayout();
   const compact = useIsNarrow();
   const Action = compact ? IconButton : Button;

@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import type { RefObject } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useBoardStore } from '../../../store/boardStore';
 import { radius, space, TOUCH_TARGET } from '../../../theme/metrics';
@@ -8,7 +8,7 @@ import { IconButton } from '../../IconButton';
 import { focusToward } from '../reveal';
 import { applyFilter } from './applyFilter';
 
-export function FilterField({ ref }: { ref: Ref<TextInput> }) {
+export function FilterField({ ref }: { ref: RefObject<TextInput | null> }) {
   const colours = useColours();
   const text = useBoardStore((state) => state.filter.text);
   const paint = {
@@ -47,7 +47,10 @@ export function FilterField({ ref }: { ref: Ref<TextInput> }) {
           icon="close"
           size={18}
           label="Clear text filter"
-          onPress={() => applyFilter({ text: '' })}
+          onPress={() => {
+            applyFilter({ text: '' });
+            ref.current?.focus();
+          }}
           style={styles.clear}
         />
       )}
