@@ -19,7 +19,11 @@ const program = new Command(name)
   .description(description)
   .version(version)
   .configureOutput({ outputError: (text, write) => write(`${text.trim().replace(/\n/g, ' ')}\n`) })
-  .option('--folder <dir>', 'the notes folder (default: Documents/Notes Habit Tracker)', toFolder)
+  .option(
+    '--folder <dir>',
+    'the notes folder (default: the one chosen in Settings, or else ~/Documents/Notes Habit Tracker)',
+    toFolder,
+  )
   .option('--port <number>', 'the port on 127.0.0.1 (default: 27183; 0 takes any)', toPort)
   .option('--no-open', 'print the address without opening a window')
   .option('--sandbox-store', 'try Pro with a pretend store that charges nothing')
