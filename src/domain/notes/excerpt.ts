@@ -10,5 +10,5 @@ const startOf = (text: string, length: number) =>
 
 /** The start of a body as one line of plain text. */
 export function excerptOf(body: string): string {
-  return startOf(plainWords(startOf(body, READ_LENGTH)), EXCERPT_LENGTH);
+  return startOf(plainWords(startOf(body, READ_LENGTH), EXCERPT_LENGTH), EXCERPT_LENGTH);
 }

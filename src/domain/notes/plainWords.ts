@@ -10,8 +10,11 @@ const STOPS = '.!?:…。';
 const HEADING = /^#{1,6}\s+/;
 const LINK_OR_IMAGE = /(?<![\w[\]])!?\[([^[\]]*)\](?:\((?:[^()]|\([^()]*\))*\)|\[[^[\]]*\])/g;
 
-/** A little Markdown as one line to glance at: no marks or due dates, and dots between blocks. */
-export function plainWords(markdown: string): string {
+/**
+ * A little Markdown as one line to glance at: no marks or due dates, and dots between blocks.
+ * It reads no further line once it has `enough` characters.
+ */
+export function plainWords(markdown: string, enough = Infinity): string {
   let words = '';
   let inParagraph = false;
   for (const line of splitLines(markdown.replace(COMMENT, ''))) {
@@ -27,6 +30,7 @@ export function plainWords(markdown: string): string {
     const due = box ? findDueToken(text) : null;
     const shown = (due && withoutToken(text, due)) || text;
     words += plainText(shown.replace(HEADING, '').replace(LINK_OR_IMAGE, '$1'));
+    if (words.length > enough) break;
   }
   return words.replace(/[\s\0]+/g, ' ').trim();
 }

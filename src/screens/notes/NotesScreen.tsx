@@ -1,4 +1,5 @@
-import { useDeferredValue, useState } from 'react';
+import '@shopify/flash-list';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -13,7 +14,8 @@ import { openNote } from '../../navigation/navigationRef';
 import { createNote } from '../../store/notesStore';
 import { space } from '../../theme/metrics';
 
-const FIRST_ROWS = 12;
+// FlashList and the locale's clock are slow on first use, so both start as this file is preloaded.
+new Date().toLocaleTimeString();
 
 async function startNote() {
   const noteId = await createNote();
@@ -21,9 +23,7 @@ async function startNote() {
 }
 
 export function NotesScreen() {
-  const all = useNoteList();
-  // The list lays out every row before it paints, so it is given one screenful first.
-  const notes = useDeferredValue(all, all.slice(0, FIRST_ROWS));
+  const notes = useNoteList();
   const today = useToday();
   const [deleting, setDeleting] = useState<Note>();
   return (
