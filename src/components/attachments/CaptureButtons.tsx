@@ -1,14 +1,16 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
-import { useLayout } from '../../hooks/useLayout';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { IconButton } from '../IconButton';
 import { DrawingCanvas } from './DrawingCanvas';
 import { VoiceRecorder } from './VoiceRecorder';
 
+/** The smallest tablets, held upright. */
+const DRAWS_FROM_WIDTH = 600;
+
 /** The editor's buttons for voice and, where there is room for it, drawing. */
 export function CaptureButtons({ noteId }: { noteId: string }) {
   const [tool, setTool] = useState<'voice' | 'drawing'>();
-  const canDraw = useLayout() !== 'phone';
+  const canDraw = useWindowDimensions().width >= DRAWS_FROM_WIDTH;
   const close = () => setTool(undefined);
   const opener = (next: typeof tool) => () => {
     Keyboard.dismiss();

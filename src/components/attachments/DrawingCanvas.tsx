@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { pathOf } from '../../domain/attachments/drawing';
 import { useKey } from '../../hooks/useKey';
-import { space } from '../../theme/metrics';
+import { FRAME_FONT_SCALE, space } from '../../theme/metrics';
 import { useColours } from '../../theme/useColours';
 import { Button } from '../Button';
 import { ConfirmDialog } from '../ConfirmDialog';
@@ -44,7 +44,13 @@ export function DrawingCanvas({ noteId, onClose }: { noteId: string; onClose: ()
         <View style={[styles.bar, { borderColor: colours.outlineVariant }]}>
           <IconButton icon="close" label="Close" onPress={askToClose} />
           <View style={styles.page}>
-            <Text role="heading" aria-level={2} style={styles.title}>
+            <Text
+              role="heading"
+              aria-level={2}
+              numberOfLines={1}
+              maxFontSizeMultiplier={FRAME_FONT_SCALE}
+              style={styles.title}
+            >
               Drawing
             </Text>
             <FieldError message={error} />
