@@ -2,7 +2,8 @@ import { memo, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { newTitleFor } from '../../domain/links/linkTarget';
 import { nearestTargets } from '../../domain/links/nearestTargets';
-import { createLinkedNote, followLink, useIsResolved } from '../../hooks/useFollowLink';
+import { createLinkedNote, followLink } from '../../navigation/followLink';
+import { useIsResolved } from '../../store/notesStore';
 import { CONTENT_WIDTH, space } from '../../theme/metrics';
 import { PillChip } from '../PillChip';
 

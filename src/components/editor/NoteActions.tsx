@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { Note } from '../../domain/notes/note';
+import { isFreeToRead, type Note } from '../../domain/notes/note';
 import { useProGate } from '../../hooks/useProGate';
 import { goBack, navigate } from '../../navigation/navigationRef';
 import { exportNote } from '../../store/exportActions';
@@ -15,9 +15,8 @@ export function NoteActions({ note }: { note: Note }) {
 
   const openHistory = async () => {
     const open = () => navigate('History', { noteId: note.id });
-    // Text that lost a sync conflict is never behind the paywall.
     const versions = await versionsOf(note.id);
-    if (versions.some(({ reason }) => reason === 'conflict')) open();
+    if (versions.some(isFreeToRead)) open();
     else requirePro('history', open);
   };
 

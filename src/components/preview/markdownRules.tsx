@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { ScrollView, Text, View } from 'react-native';
 import type { ASTNode, RenderFunction, RenderRules } from 'react-native-markdown-display';
 import { isWebAddress } from '../../domain/preview/markdown';
-import { followLink, useIsResolved } from '../../hooks/useFollowLink';
+import { followLink } from '../../navigation/followLink';
 import { openWebPage } from '../../platform/webPage';
+import { useIsResolved } from '../../store/notesStore';
 import { reportFailure } from '../../store/session';
 import { useColours } from '../../theme/useColours';
 

@@ -40,6 +40,9 @@ export interface NoteVersion {
   reason: 'snapshot' | 'conflict' | 'missing';
 }
 
+/** Text that lost a sync conflict is never behind the paywall. */
+export const isFreeToRead = ({ reason }: NoteVersion) => reason === 'conflict';
+
 export function dailyNoteId(day: Day): string {
   return `daily-${day}`;
 }

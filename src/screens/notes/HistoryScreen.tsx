@@ -9,6 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { Loading } from '../../components/Loading';
 import { Screen } from '../../components/Screen';
 import { fullMoment } from '../../domain/dates/momentWords';
+import { isFreeToRead } from '../../domain/notes/note';
 import { useProGate } from '../../hooks/useProGate';
 import { useToday } from '../../hooks/useToday';
 import { goBack, openNote } from '../../navigation/navigationRef';
@@ -21,8 +22,7 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
   const title = useNote(noteId)?.title;
   const today = useToday();
   const { isPro, requirePro } = useProGate();
-  // Text that lost a sync conflict is never behind the paywall.
-  const versions = useVersions(noteId)?.filter(({ reason }) => isPro || reason === 'conflict');
+  const versions = useVersions(noteId)?.filter((version) => isPro || isFreeToRead(version));
   const [openId, setOpenId] = useState(versionId);
   const open = versions?.find(({ id }) => id === openId);
 

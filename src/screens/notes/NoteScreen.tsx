@@ -8,10 +8,12 @@ import type { BodyInputHandle } from '../../components/editor/bodyInputProps';
 import { NoteActions } from '../../components/editor/NoteActions';
 import { NoteToolbar } from '../../components/editor/NoteToolbar';
 import { TitleField } from '../../components/editor/TitleField';
+import { IconButton } from '../../components/IconButton';
 import { KeyboardAvoidingView } from '../../components/input';
 import { AbsentNote } from '../../components/notes/AbsentNote';
 import { NotePreview } from '../../components/preview/NotePreview';
 import { Screen } from '../../components/Screen';
+import { useLargeText } from '../../hooks/useLayout';
 import type { NotePlace, ScreenProps } from '../../navigation/routes';
 import { useNote } from '../../store/notesStore';
 import { CONTENT_WIDTH } from '../../theme/metrics';
@@ -21,6 +23,8 @@ export function NoteScreen({ route: { params } }: ScreenProps<'Note'>) {
   const note = useNote(params.id);
   const backgroundColor = useColours().surface;
   const { bottom } = useSafeAreaInsets();
+  // Its word would push the other buttons out of the header.
+  const Toggle = useLargeText() ? IconButton : Button;
   const field = useRef<BodyInputHandle>(null);
   // The browser's Back hands over equal params anew, which must not move the caret.
   const { line, offset, length } = params;
@@ -37,7 +41,7 @@ export function NoteScreen({ route: { params } }: ScreenProps<'Note'>) {
   };
   const actions = (
     <>
-      <Button
+      <Toggle
         icon={previewing ? 'pencil-outline' : 'eye-outline'}
         label={previewing ? 'Edit' : 'Preview'}
         onPress={togglePreview}

@@ -1,14 +1,14 @@
-import { isDay } from '../domain/dates/day';
 import { headingLine, newTitleFor, resolveLink } from '../domain/links/linkTarget';
-import { openNote } from '../navigation/navigationRef';
 import { showMessage } from '../store/messages';
-import { createNote, noteIdByTitle, readBody, useNotesStore } from '../store/notesStore';
+import {
+  createNote,
+  leadsSomewhere,
+  noteIdByTitle,
+  readBody,
+  useNotesStore,
+} from '../store/notesStore';
 import { reportFailure } from '../store/session';
-
-/** Every day has a note to go to, though it may not have been made yet. */
-function leadsSomewhere(target: string): boolean {
-  return resolveLink(target, noteIdByTitle) !== undefined || isDay(newTitleFor(target));
-}
+import { openNote } from './navigationRef';
 
 export async function createLinkedNote(target: string): Promise<void> {
   const noteId = await createNote({ title: newTitleFor(target) });
@@ -32,13 +32,3 @@ async function follow(target: string): Promise<void> {
 
 /** Opens the note that a link's target names, or offers to create it. */
 export const followLink = (target: string) => void follow(target).catch(reportFailure);
-
-/** Opens the note that a link's target names, or offers to create it. Its identity is stable. */
-export function useFollowLink(): (target: string) => void {
-  return followLink;
-}
-
-/** False for a link to a note that was deleted or never made. */
-export function useIsResolved(target: string): boolean {
-  return useNotesStore(() => leadsSomewhere(target));
-}
