@@ -1,7 +1,7 @@
 import { utimesSync } from 'node:fs';
 import { join } from 'node:path';
 import { BoardPage, numbered, openBoard, pointIn, tasks } from './support/board';
-import { expect, test } from './support/fixtures';
+import { expect, TABLET, test } from './support/fixtures';
 import { pointerOf } from './support/pointer';
 import { dayFromNow } from './support/sampleNotes';
 
@@ -134,4 +134,12 @@ test('an empty board says how to make a task', async ({ app }) => {
   await app.open('/todos/board');
   await new BoardPage(app.page).expectCounts(0, 0, 0);
   await expect(app.page.getByText('in any note to make a task')).toBeVisible();
+});
+
+test('a card stays in view when its detail takes room from the columns', async ({ app }) => {
+  await app.page.setViewportSize(TABLET.viewport);
+  const board = await openBoard(app, { 'Jobs.md': '- [x] Sweep\n' }, 1);
+  await board.card('Sweep').click({ position: { x: 100, y: 20 } });
+  await expect(app.page.getByTestId('task-detail')).toBeVisible();
+  await expect(board.card('Sweep')).toBeInViewport({ ratio: 0.99 });
 });

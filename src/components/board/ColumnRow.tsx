@@ -1,6 +1,7 @@
 import {
   useCallback,
   useDeferredValue,
+  useEffect,
   useLayoutEffect,
   useState,
   useSyncExternalStore,
@@ -16,6 +17,8 @@ import { zoneRef, zones } from './drag/dropZones';
 import { frameOf } from './frame';
 import { lanes } from './lanes';
 import { laneScroller } from './list/scrollers';
+import { usePanels } from './panels';
+import { revealCard } from './reveal';
 
 /** How many columns beyond each side of the view keep their cards drawn. */
 const SPARE_COLUMNS = 2;
@@ -39,6 +42,11 @@ export function ColumnRow({ paged }: { paged: boolean }) {
   const collapsed = columns.map(({ stage }) => stage.collapsed);
   const { offsets, contentWidth } = laneLayoutOf(collapsed, viewport, paged, window.fontScale);
   useLayoutEffect(() => lanes.setLayout(offsets, paged, contentWidth));
+  // The detail panel takes room from the columns, which must not push its card out of view.
+  useEffect(() => {
+    const { detailId } = usePanels.getState();
+    if (detailId) revealCard(detailId);
+  }, [viewport]);
 
   const inView = useSyncExternalStore(laneScroller.subscribe, () => {
     const { position } = laneScroller;
