@@ -82,6 +82,7 @@ test('a conflict leaves the typing alone, and its tasks and ticks can be added b
   await expect(button(page, 'Add back: Return keys')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Add back: Return keys').click();
+  await expect(button(page, 'Added: Return keys')).toBeFocused();
   await button(page, 'Add back: Book van').click();
   await button(page, 'Done').click();
   await expect(button(page, 'Review')).toHaveCount(0);

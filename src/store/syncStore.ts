@@ -22,6 +22,10 @@ export const useSyncStore = create<SyncStoreState>(() => ({
   folder: null,
 }));
 
+/** A desktop's folder is never merely offline: its program has stopped, or its drive is gone. */
+export const outageOf = ({ folder, state }: SyncStoreState) =>
+  folder?.kind === 'desktop' && state.status === 'offline' ? state.detail : undefined;
+
 let loop: SyncLoop | undefined;
 
 // Fetched only after the first paint, since they bring the file formats' parsers.

@@ -1,7 +1,7 @@
 import { dayOf, isDay } from '../domain/dates/day';
 import { titleKey } from '../domain/notes/title';
+import { quoted } from '../domain/quoted';
 import { Refusal } from '../domain/refusal';
-import { quoted } from '../domain/shortcuts/linkParts';
 import type { Shortcut } from '../domain/shortcuts/shortcut';
 import { addTask } from './board/addTasks';
 import { setHabitCheck } from './habits';

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 import { messageOf } from '../../domain/refusal';
 import type { FolderChoice } from '../../platform/folder/folderSource';
 import { chooseFolder } from '../../store/syncStore';
@@ -18,13 +19,18 @@ export function ChooseFolderSheet({ asksPath, onClose }: Props) {
   const [path, setPath] = useState('');
   const [error, setError] = useState<string>();
   const [isBusy, setBusy] = useState(false);
+  const field = useRef<TextInput>(null);
 
   function choose(choice: FolderChoice) {
     setBusy(true);
+    setError(undefined);
     chooseFolder(choice, path)
       .then(
         (chosen) => chosen && onClose(),
-        (failure) => setError(messageOf(failure)),
+        (failure) => {
+          setError(messageOf(failure));
+          field.current?.focus();
+        },
       )
       .finally(() => setBusy(false));
   }
@@ -45,6 +51,7 @@ export function ChooseFolderSheet({ asksPath, onClose }: Props) {
       <Hint>To sync, choose a folder that your cloud storage keeps on each of your devices.</Hint>
       {asksPath ? (
         <TextField
+          ref={field}
           label="Folder path"
           value={path}
           onChangeText={setPath}

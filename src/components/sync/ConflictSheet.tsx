@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { Text } from 'react-native-paper';
 import type { NoteVersion } from '../../domain/notes/note';
 import type { Find } from '../../domain/notes/onlyInVersion';
+import { quoted } from '../../domain/quoted';
 import { messageOf } from '../../domain/refusal';
 import { navigate } from '../../navigation/navigationRef';
 import { useNote } from '../../store/notesStore';
@@ -13,7 +14,7 @@ import { FieldError } from '../FieldError';
 import { Hint } from '../Hint';
 import { Section } from '../Section';
 import { Sheet } from '../Sheet';
-import { ItemList } from './ItemList';
+import { Finds } from './Finds';
 
 /** One text view of a whole large note would stall a phone. Version history shows all of it. */
 const SHOWN_CHARACTERS = 5000;
@@ -41,8 +42,6 @@ export function ConflictSheet({ version, onClose }: Props) {
     navigate('History', { noteId: version.noteId, versionId: version.id });
   }
 
-  const finds = other?.finds ?? [];
-  const addBack = (chosen: readonly Find[]) => void addBackFinds(version, chosen);
   const footer = (
     <>
       <Button label="Open in history" onPress={openHistory} />
@@ -50,26 +49,14 @@ export function ConflictSheet({ version, onClose }: Props) {
     </>
   );
   return (
-    <Sheet title={`The other version of “${note?.title}”`} onClose={onClose} footer={footer}>
+    <Sheet title="The other version" onClose={onClose} footer={footer}>
       <Hint>
-        The note has the newer edit. This one, from {format(version.savedAt, 'PPp')}, stays in its
-        version history, where you can restore it.
+        {quoted(note?.title ?? '')} has the newer edit. This one, from{' '}
+        {format(version.savedAt, 'PPp')}, stays in its version history, where you can restore it.
       </Hint>
       <FieldError message={error} />
-      {finds.length > 0 && (
-        <Section title="Only in this version">
-          <ItemList
-            items={finds.map((find) => ({
-              key: String(find.lineIndex),
-              title: find.text,
-              detail: find.openLine === null ? 'The note lacks this task' : 'Ticked only here',
-              action: { label: 'Add back', run: () => addBack([find]) },
-            }))}
-          />
-          {finds.length > 1 && (
-            <Button kind="tonal" label="Add all back" onPress={() => addBack(finds)} />
-          )}
-        </Section>
+      {other && (
+        <Finds finds={other.finds} onAddBack={(chosen) => void addBackFinds(version, chosen)} />
       )}
       {other && (
         <Section title="Its text">

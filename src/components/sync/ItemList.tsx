@@ -15,6 +15,7 @@ interface Item {
 }
 
 const PAGE = 20;
+const TITLE_LINES = 6;
 
 /** A card of rows that each name a thing, and may offer one action on it. */
 export function ItemList({ items }: { items: readonly Item[] }) {
@@ -25,7 +26,7 @@ export function ItemList({ items }: { items: readonly Item[] }) {
       {items.slice(0, shown).map(({ key, title, detail, action }, index) => (
         <View key={key} style={[styles.row, index > 0 && styles.ruled, { borderColor }]}>
           <View style={styles.words}>
-            <Text variant="bodyLarge" numberOfLines={3}>
+            <Text variant="bodyLarge" numberOfLines={TITLE_LINES}>
               {title}
             </Text>
             {detail ? <Hint>{detail}</Hint> : null}
@@ -35,6 +36,7 @@ export function ItemList({ items }: { items: readonly Item[] }) {
               label={action.label}
               aria-label={`${action.label}: ${title}`}
               onPress={action.run}
+              style={styles.action}
             />
           )}
         </View>
@@ -52,12 +54,15 @@ export function ItemList({ items }: { items: readonly Item[] }) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.sm,
+    justifyContent: 'flex-end',
+    columnGap: space.sm,
     paddingVertical: space.sm,
-    paddingLeft: space.lg,
-    paddingRight: space.sm,
+    paddingHorizontal: space.lg,
   },
   ruled: { borderTopWidth: 1 },
-  words: { flex: 1 },
+  // With large text the button drops below the words, instead of squeezing them.
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  action: { marginRight: -space.sm },
 });

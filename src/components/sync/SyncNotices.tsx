@@ -1,11 +1,12 @@
 import { lazy, Suspense, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { NoteVersion } from '../../domain/notes/note';
+import { quoted } from '../../domain/quoted';
 import { useScreenActive } from '../../hooks/useScreenActive';
 import { openNote } from '../../navigation/navigationRef';
 import { useNote } from '../../store/notesStore';
 import { dismissComeback, useNoticesStore } from '../../store/noticesStore';
-import { useSyncStore } from '../../store/syncStore';
+import { outageOf, useSyncStore } from '../../store/syncStore';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
@@ -24,7 +25,7 @@ function Notice({ onReview }: { onReview: (version: NoteVersion) => void }) {
   const what = conflict
     ? 'was edited in two places at once. Both versions are kept.'
     : 'is back, because it was edited after it was deleted elsewhere.';
-  const message = `“${note.title}” ${what}${others > 0 ? ` (${others} more)` : ''}`;
+  const message = `${quoted(note.title)} ${what}${others > 0 ? ` (${others} more)` : ''}`;
 
   function open(noteId: string) {
     void dismissComeback(noteId);
@@ -42,20 +43,17 @@ function Notice({ onReview }: { onReview: (version: NoteVersion) => void }) {
       {conflict ? (
         <Button kind="filled" label="Review" onPress={() => onReview(conflict)} />
       ) : (
-        <>
+        <View style={styles.buttons}>
           <Button kind="filled" label="Open" onPress={() => open(note.id)} />
           <IconButton icon="close" label="Dismiss" onPress={() => void dismissComeback(note.id)} />
-        </>
+        </View>
       )}
     </Banner>
   );
 }
 
-/** A desktop's folder is never merely offline: its program has stopped, or its drive is gone. */
 function OutOfReach() {
-  const message = useSyncStore(({ folder, state }) =>
-    folder?.kind === 'desktop' && state.status === 'offline' ? state.detail : undefined,
-  );
+  const message = useSyncStore(outageOf);
   return message ? (
     <Banner role="alert" tone="warning" message={message} style={styles.strip} />
   ) : null;
@@ -81,4 +79,5 @@ export function SyncNotices() {
 
 const styles = StyleSheet.create({
   strip: { borderRadius: 0, paddingVertical: 6 },
+  buttons: { flexDirection: 'row', alignItems: 'center' },
 });

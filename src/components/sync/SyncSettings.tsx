@@ -34,7 +34,7 @@ function MissingNotes() {
     <Section title="Missing notes">
       <Hint>
         Their files have left the notes folder. Each returns if its file does, and Restore writes it
-        again from this device’s copy.
+        again.
       </Hint>
       <ItemList
         items={missing.map(({ id, title, folder }) => ({
@@ -46,6 +46,7 @@ function MissingNotes() {
       />
       {missing.length > 1 && (
         <Button
+          kind="tonal"
           label="Restore all"
           onPress={() => missing.forEach(({ id }) => void restoreNote(id))}
         />

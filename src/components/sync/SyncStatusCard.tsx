@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { syncNow, useSyncStore } from '../../store/syncStore';
+import { outageOf, syncNow, useSyncStore } from '../../store/syncStore';
 import { space } from '../../theme/metrics';
 import { useColours } from '../../theme/useColours';
 import { Button } from '../Button';
@@ -14,15 +14,14 @@ import { STATUS_ICONS } from './statusIcons';
 
 export function SyncStatusCard() {
   const { state, folder, lastSyncedAt } = useSyncStore();
+  const isInBanner = useSyncStore(outageOf) !== undefined;
   const [isChoosing, setChoosing] = useState(false);
   const colours = useColours();
   const { status, message, detail } = state;
   const isStuck = (status === 'offline' || status === 'error') && folder?.kind !== 'device';
-  const tints = {
+  const tints: Partial<Record<typeof status, string>> = {
     synced: colours.primary,
     error: colours.error,
-    syncing: undefined,
-    offline: undefined,
   };
   return (
     <CardSurface padded>
@@ -32,7 +31,7 @@ export function SyncStatusCard() {
           <Text testID="sync-status" role="status" variant="bodyLarge">
             {message}
           </Text>
-          {detail ? <Hint>{detail}</Hint> : null}
+          {detail && !isInBanner ? <Hint>{detail}</Hint> : null}
           {lastSyncedAt !== null && <Hint>Last up to date {format(lastSyncedAt, 'PPp')}</Hint>}
         </View>
       </View>

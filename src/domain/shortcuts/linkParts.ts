@@ -1,4 +1,5 @@
 import { MAX_URL_ACTION_LENGTH } from '../limits';
+import { quoted } from '../quoted';
 import { Refusal } from '../refusal';
 import { LINK_SCHEME } from './shortcut';
 
@@ -7,12 +8,6 @@ const LINK = new RegExp(`^${LINK_SCHEME}:/*(?:x-callback-url/)?([^?]*?)/?(?:\\?(
 const CONTROL = /[\0-\x08\x0b\x0c\x0e-\x1f\x7f]/;
 
 export const isOwnLink = (url: string) => url.toLowerCase().startsWith(`${LINK_SCHEME}:`);
-
-/** A short piece of the link, for a message. */
-export function quoted(text: string): string {
-  const characters = [...text];
-  return `“${characters.slice(0, 40).join('')}${characters.length > 40 ? '…' : ''}”`;
-}
 
 /** Splits a link into its action and decoded values, refusing whatever would be read as other text. */
 export function linkParts(url: string): { action: string; values: Map<string, string> } {

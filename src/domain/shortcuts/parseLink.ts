@@ -1,8 +1,9 @@
 import { isDay, shiftDay, type Day } from '../dates/day';
 import { checkTitle } from '../notes/title';
+import { quoted } from '../quoted';
 import { Refusal } from '../refusal';
 import { checkCallback, type Callbacks } from './callbacks';
-import { linkParts, quoted } from './linkParts';
+import { linkParts } from './linkParts';
 import type { Shortcut } from './shortcut';
 
 /** Either what to do, or why nothing will be done. */

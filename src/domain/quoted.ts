@@ -1,0 +1,5 @@
+/** The start of a user's text in quotation marks, for a message. */
+export function quoted(text: string): string {
+  const characters = [...text];
+  return `“${characters.slice(0, 40).join('')}${characters.length > 40 ? '…' : ''}”`;
+}
