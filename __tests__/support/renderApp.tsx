@@ -10,12 +10,20 @@ jest.mock('../../src/platform/folder', () => {
 // With a cold cache, Babel compiles a lazy screen while the test is waiting for it.
 configure({ asyncUtilTimeout: 30_000 });
 
+/** The tab view ends a switch on two timers: the preset's stand-in animation, then one of its own. */
+const TAB_TIMERS_MS = [16, 32];
+
 /** Lets queued writes end and the screens catch up. */
-export const settle = () =>
-  act(async () => {
+export async function settle() {
+  await act(async () => {
     await new Promise(setImmediate);
     await workspace.queue.onIdle();
   });
+  // Timers of one length fire in order, so these come last however slow the machine is.
+  await act(async () => {
+    for (const ms of TAB_TIMERS_MS) await new Promise((resolve) => setTimeout(resolve, ms));
+  });
+}
 
 /** Waits for a control, presses it, and waits for what that sets off. */
 export async function press(role, name) {
