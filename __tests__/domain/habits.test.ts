@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { shiftDay } from '../../src/domain/dates/day';
-import { checksByHabit, isChecked } from '../../src/domain/habits/checks';
+import { CheckRecords } from '../../src/domain/habits/CheckRecords';
+import { isChecked } from '../../src/domain/habits/checks';
 import {
   canChangeCheck,
   describeWeekdays,
@@ -86,14 +87,16 @@ test('schedules are described in words', () => {
 });
 
 test('checks are kept apart by habit, and one that was taken back is gone', () => {
-  const records = new Map([
-    ['a/2027-01-05', true],
-    ['ab/2027-01-06', true],
-    ['a/2027-01-04', null],
-    ['a/2027-01-03', true],
-  ]);
+  const records = new CheckRecords()
+    .set('a/2027-01-04', true)
+    .set('a/2027-01-05', true)
+    .set('ab/2027-01-06', true)
+    .set('a/2027-01-04', null)
+    .set('a/2027-01-03', true)
+    .set('ab/2027-01-05', true);
+  records.delete('ab/2027-01-05');
   const days = ['2027-01-03', '2027-01-04', '2027-01-05', '2027-01-06'];
-  const checkedOf = (id) => days.filter((day) => isChecked(checksByHabit(records).get(id), day));
+  const checkedOf = (id) => days.filter((day) => isChecked(records.byHabit().get(id), day));
   expect([checkedOf('a'), checkedOf('ab')]).toEqual([['2027-01-03', '2027-01-05'], ['2027-01-06']]);
 });
 

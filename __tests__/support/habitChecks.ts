@@ -1,4 +1,8 @@
-import { checkKey, checksByHabit, NO_CHECKS } from '../../src/domain/habits/checks';
+import { CheckRecords } from '../../src/domain/habits/CheckRecords';
+import { checkKey, NO_CHECKS } from '../../src/domain/habits/checks';
 
-export const checksOn = (...days) =>
-  checksByHabit(new Map(days.map((day) => [checkKey('h', day), true]))).get('h') ?? NO_CHECKS;
+export function checksOn(...days) {
+  const records = new CheckRecords();
+  for (const day of days) records.set(checkKey('h', day), true);
+  return records.byHabit().get('h') ?? NO_CHECKS;
+}

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { checksByHabit, NO_CHECKS, type Checks } from '../domain/habits/checks';
+import { NO_CHECKS, type Checks } from '../domain/habits/checks';
 import type { Habit } from '../domain/habits/habitSchema';
 import * as habits from '../workspace/habits';
 import { showMessage } from './messages';
@@ -15,11 +15,7 @@ function readHabits() {
   };
 }
 
-/** A screen walks `checks`; the widgets ask for a few days by key. */
-const readChecks = () => ({
-  checks: checksByHabit(workspace.records.check),
-  hasCheck: (key: string) => workspace.records.check.get(key) === true,
-});
+const readChecks = () => ({ checks: workspace.records.check.byHabit() });
 
 export const useHabitsStore = create(() => ({ ...readHabits(), ...readChecks() }));
 

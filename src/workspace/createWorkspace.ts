@@ -6,6 +6,7 @@ import { eachNote } from '../db/repositories/noteRepository';
 import { readValues } from '../db/repositories/recordRepository';
 import { eachTask, forgetVanishedTasks } from '../db/repositories/taskRepository';
 import type { SkippedRow } from '../db/rows';
+import { CheckRecords } from '../domain/habits/CheckRecords';
 import { titleKey } from '../domain/notes/title';
 import { messageOf } from '../domain/refusal';
 import type { Task } from '../domain/tasks/task';
@@ -81,7 +82,7 @@ export function createWorkspace({ openDatabase, now, makeId }: WorkspaceServices
       stage: new Map(),
       hidden: new Map(),
       habit: new Map(),
-      check: new Map(),
+      check: new CheckRecords(),
       savedLink: new Map(),
       attachment: new Map(),
       entitlement: new Map(),

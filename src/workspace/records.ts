@@ -3,14 +3,15 @@ import type { Card } from '../domain/board/cardSchema';
 import { recordName } from '../domain/records/newest';
 import type { RecordKind, RecordValue } from '../domain/records/recordSchema';
 import type { Transaction } from './transaction';
-import type { ResidentKind, Workspace } from './workspace';
+import type { ResidentKind, ResidentRecords, Workspace } from './workspace';
 
 /** An action outruns any sightings that follow from the same record, even on a slow clock. */
 const ACTION_STEP = 1000;
 const SIGHTING_STEP = 1;
 
 export function recordsOf<K extends ResidentKind>(ws: Workspace, kind: K) {
-  const records: Map<string, RecordValue<K> | null> = ws.records[kind];
+  const all: ResidentRecords = ws.records;
+  const records: Map<string, RecordValue<K> | null> = all[kind];
   return records;
 }
 

@@ -2,6 +2,7 @@ import type PQueue from 'p-queue';
 import type { Database } from '../db/database';
 import type { SkippedRow } from '../db/rows';
 import type { Rank } from '../domain/board/rank';
+import type { CheckRecords } from '../domain/habits/CheckRecords';
 import type { Note } from '../domain/notes/note';
 import type { RecordKind, RecordValue } from '../domain/records/recordSchema';
 import type { Task } from '../domain/tasks/task';
@@ -42,6 +43,8 @@ export interface WorkspaceServices {
   makeId(): string;
 }
 
+export type ResidentRecords = { [K in ResidentKind]: Map<string, RecordValue<K> | null> };
+
 /** Everything but note bodies and versions, held in memory. Only a transaction changes it. */
 export interface Workspace extends Omit<WorkspaceServices, 'openDatabase'> {
   /** Set once the workspace has loaded. */
@@ -62,7 +65,7 @@ export interface Workspace extends Omit<WorkspaceServices, 'openDatabase'> {
   readonly vanished: Map<string, VanishedTask>;
   /** The ends of the range that all cards' ranks lie in, so that top and bottom need no search. */
   readonly rankRange: { lowest: Rank | null; highest: Rank | null };
-  readonly records: { [K in ResidentKind]: Map<string, RecordValue<K> | null> };
+  readonly records: ResidentRecords & { check: CheckRecords };
 
   readonly drafts: Map<string, Draft>;
   readonly autosaves: Map<string, ReturnType<typeof setTimeout>>;

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 import { dayOf } from '../../domain/dates/day';
-import { checkKey } from '../../domain/habits/checks';
+import { isChecked, NO_CHECKS } from '../../domain/habits/checks';
 import { todaySnapshots } from '../../domain/widgets/todaySnapshot';
 import { useHabitsStore } from '../../store/habitsStore';
 import { reportFailure } from '../../store/session';
@@ -12,10 +12,10 @@ import { showOnWidgets } from '.';
 const LULL_MS = 5000;
 
 function currentSnapshots() {
-  const { tracked, hasCheck } = useHabitsStore.getState();
+  const { tracked, checks } = useHabitsStore.getState();
   const tasks = useTasksStore.getState().tasks.values();
   return todaySnapshots(
-    { tasks, habits: tracked, isChecked: (id, day) => hasCheck(checkKey(id, day)) },
+    { tasks, habits: tracked, isChecked: (id, day) => isChecked(checks.get(id) ?? NO_CHECKS, day) },
     dayOf(Date.now()),
   );
 }
