@@ -145,6 +145,23 @@ test('an outside edit does not wait for the cards of a first read to be written'
   expect(wasReadByLastLog).toBe(true);
 });
 
+test('a save does not wait for the versions of many files that left the folder', async () => {
+  const folder = new MemoryFolder();
+  const paths = Array.from({ length: 100 }, (_, n) => `Old/${n}.md`);
+  for (const path of paths) putText(folder, path, path);
+  const { ws, state } = await running(folder);
+  let versions = 0;
+  let versionsWhenSaved;
+  folder.watch(([path]) => {
+    if (path.includes('/missing-') && ++versions === 1) void createNote(ws, { title: 'Mine' });
+    if (path === 'Mine.md') versionsWhenSaved = versions;
+  });
+  for (const path of paths) folder.drop(path);
+  await pass(5000);
+  expect(versionsWhenSaved).toBeLessThan(50);
+  expect([versions, state().status]).toEqual([100, 'synced']);
+});
+
 test('a file that is not downloaded yet is waited for, and never replaced', async () => {
   const folder = new MemoryFolder();
   putText(folder, 'Pond.md', 'theirs');

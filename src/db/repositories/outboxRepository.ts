@@ -1,10 +1,17 @@
 import type { NoteVersion } from '../../domain/notes/note';
 import { runBatch, type Database } from '../database';
 
-export async function readDirtyVersions(db: Database, limit: number) {
+/** Of these notes, or with null of any. */
+export async function readDirtyVersions(
+  db: Database,
+  noteIds: readonly string[] | null,
+  limit: number,
+) {
   const rows = await db.getAllAsync<NoteVersion & { body: string }>(
     `SELECT id, note_id AS noteId, saved_at AS savedAt, reason, body
-     FROM versions INDEXED BY versions_dirty WHERE dirty = 1 LIMIT ?`,
+     FROM versions INDEXED BY versions_dirty
+     WHERE dirty = 1 AND (?1 IS NULL OR note_id IN (SELECT value FROM json_each(?1))) LIMIT ?2`,
+    noteIds && JSON.stringify(noteIds),
     limit,
   );
   return rows.map((row) => ({ ...row, body: JSON.parse(row.body) as string }));

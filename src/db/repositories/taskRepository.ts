@@ -2,7 +2,7 @@ import type { Task } from '../../domain/tasks/task';
 import { runBatch, type Database } from '../database';
 import { eachRow, type OnSkip } from '../rows';
 
-export interface TaskEntry {
+interface TaskEntry {
   task: Task;
   /** When its line left its note, or null while the line is there. */
   vanishedAt: number | null;

@@ -78,7 +78,7 @@ export function readNoteFile(bytes: Uint8Array): NoteFile {
   return { header, body, hash, whole, frame };
 }
 
-export type HeaderFields = Omit<Header, 'length' | 'hash'>;
+type HeaderFields = Omit<Header, 'length' | 'hash'>;
 
 export function writeNoteFile(fields: HeaderFields, text: string, frame: Frame = {}): Uint8Array {
   // UTF-8 cannot hold half a surrogate pair, and the hash must be of what is read back.

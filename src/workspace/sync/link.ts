@@ -47,6 +47,9 @@ export function commit(link: Link, also?: (db: Database) => Promise<unknown>): P
   );
 }
 
+/** A backlog must not hold up an edit. The round that the edit has asked for goes on with it. */
+export const shouldGiveWay = (link: Link) => link.hasNewSave || link.hasNewHint;
+
 export function readAgain(link: Link, file: KnownFile): void {
   if (link.files.absent.has(file.path)) return;
   link.files.put({ ...file, tag: '' });

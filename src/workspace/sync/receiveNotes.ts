@@ -42,22 +42,25 @@ function mergeAll(link: Link, tx: Transaction, reads: readonly ReadNote[]): void
     }
   }
 
-  // A note whose file now holds another note is written again, or was only the start of that file.
   const heirs = new Map<string, string>();
   for (const { before, file, entry } of reads) {
     const heirId = knownNoteAt(link, entry.path).note.id;
     const left = before && before.id !== heirId && copyOf(before.id);
     if (!left) continue;
-    copies.set(left.note.id, left);
-    const others = link.files.ofNote(left.note.id);
+    // Its file now holds another note. One of the app's own is simply written again.
+    const { id } = left.note;
+    copies.set(id, left);
+    const others = link.files.ofNote(id);
     for (const other of others) readAgain(link, other);
-    if (others.length > 0) continue;
-    const wasItsStart = isOutside(left.note) && file.body.startsWith(left.body);
-    if (wasItsStart) copies.set(left.note.id, withFields(left, { presence: 'deleted' }));
-    if (wasItsStart && file.body === left.body) heirs.set(left.note.id, heirId);
-    if (wasItsStart || !isOutside(left.note)) continue;
-    addVersion(tx, heirId, left.body);
-    link.wantsListing = true;
+    if (others.length > 0 || !isOutside(left.note)) continue;
+    if (file.body.startsWith(left.body)) {
+      // It was only the start of that note, which takes over its cards and history.
+      copies.set(id, withFields(left, { presence: 'deleted' }));
+      heirs.set(id, heirId);
+    } else {
+      addVersion(tx, heirId, left.body);
+      link.wantsListing = true;
+    }
   }
 
   const saves = [...copies.values()].map((copy) => ({ ...copy, note: alignWithFiles(link, copy) }));

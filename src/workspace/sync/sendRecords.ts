@@ -2,7 +2,7 @@ import { markRecordsSent, readDirtyRecords } from '../../db/repositories/recordR
 import { logNumber, logPath } from '../../sync/format/layout';
 import { appendToLog, completeLines } from '../../sync/format/recordLog';
 import { toBytes } from '../../sync/format/text';
-import { commit, query, succeeded, type Link } from './link';
+import { commit, query, shouldGiveWay, succeeded, type Link } from './link';
 import { logFacts } from './receiveRecords';
 
 const BATCH_RECORDS = 2000;
@@ -48,7 +48,6 @@ export async function sendRecords(link: Link): Promise<boolean> {
     if (written.length < logs.length) return false;
     await commit(link, (db) => markRecordsSent(db, records));
     if (records.length < BATCH_RECORDS) return true;
-    // The backlog after a first read must not hold up an edit. The next round goes on with it.
-    if (link.hasNewSave || link.hasNewHint) return false;
+    if (shouldGiveWay(link)) return false;
   }
 }

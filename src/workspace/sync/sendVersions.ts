@@ -2,7 +2,7 @@ import { markVersionsSent, readDirtyVersions } from '../../db/repositories/outbo
 import { listVersions } from '../../db/repositories/versionRepository';
 import { deviceFolder } from '../../sync/format/layout';
 import { versionPath, writeVersionFile } from '../../sync/format/versionFile';
-import { commit, query, succeeded, type Link } from './link';
+import { commit, query, shouldGiveWay, succeeded, type Link } from './link';
 
 const BATCH_VERSIONS = 20;
 
@@ -21,11 +21,15 @@ async function prune(link: Link, noteId: string): Promise<void> {
   });
 }
 
-/** Resolves to whether every version is in the folder. */
-export async function sendVersions(link: Link): Promise<boolean> {
+/** Resolves to whether every version of these notes, or with null of all, is in the folder. */
+export async function sendVersions(
+  link: Link,
+  noteIds: readonly string[] | null,
+): Promise<boolean> {
   const { ws, files } = link;
+  if (noteIds?.length === 0) return true;
   for (;;) {
-    const versions = await query(link, (db) => readDirtyVersions(db, BATCH_VERSIONS));
+    const versions = await query(link, (db) => readDirtyVersions(db, noteIds, BATCH_VERSIONS));
     if (versions.length === 0) return true;
     const writes = versions.flatMap((version) => {
       const path = versionPath(ws.deviceId, version);
@@ -46,5 +50,7 @@ export async function sendVersions(link: Link): Promise<boolean> {
     for (const noteId of new Set(versions.map((version) => version.noteId)))
       await prune(link, noteId);
     await commit(link, (db) => markVersionsSent(db, versions));
+    if (versions.length < BATCH_VERSIONS) return true;
+    if (!noteIds && shouldGiveWay(link)) return false;
   }
 }

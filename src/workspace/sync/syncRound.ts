@@ -12,7 +12,7 @@ import { sendNotes } from './sendNotes';
 import { sendRecords } from './sendRecords';
 import { sendVersions } from './sendVersions';
 
-export type OnProgress = (read: number, total: number) => void;
+type OnProgress = (read: number, total: number) => void;
 
 const RECEIVERS: Record<FileRole, (link: Link, arrivals: Arrival[]) => Promise<void>> = {
   log: receiveRecords,
@@ -21,13 +21,14 @@ const RECEIVERS: Record<FileRole, (link: Link, arrivals: Arrival[]) => Promise<v
   version: receiveVersions,
 };
 
-/** Versions go first: a file may be replaced only once the text that it held is in the folder. */
+/** A note's versions go first: its file may be replaced only once that text is in the folder. */
 async function sendAll(link: Link): Promise<boolean> {
   link.hasNewSave = false;
-  const versionsSent = await sendVersions(link);
+  const mayReplace = await sendVersions(link, [...link.pending]);
   const recordsSent = await sendRecords(link);
-  if (versionsSent) await sendNotes(link);
-  return (await sendAttachments(link)) && versionsSent && recordsSent;
+  if (mayReplace) await sendNotes(link);
+  const attachmentsSent = await sendAttachments(link);
+  return mayReplace && (await sendVersions(link, null)) && recordsSent && attachmentsSent;
 }
 
 async function receiveAll(link: Link, onProgress?: OnProgress): Promise<void> {
