@@ -45,7 +45,7 @@ function OpenField({ noteId, label, fill, place, ref, body }: Props & { body: st
   const text = useMemo(() => toFieldText(body), [body]);
   const [caret, setCaret] = useState(0);
   const [goal, setGoal] = useState(() => ({ place, span: spanOf(text, place) }));
-  const part = useNotePart(text, () => partAt(text, goal.span?.start ?? 0));
+  const part = useNotePart(text, goal.span?.start ?? 0);
   // A long paste is not in the field's own undo history.
   const [paste, setPaste] = useState<{ before: string; after: string; at: number }>();
 
@@ -73,9 +73,9 @@ function OpenField({ noteId, label, fill, place, ref, body }: Props & { body: st
     part.show(partAt(whole, offset), whole);
     setGoal({ place, span: caretAt(offset) });
   };
-  const bodyWith = (shown: string) => fromFieldText(body, part.withShown(shown));
+  const bodyAfterTyping = (shown: string) => fromFieldText(body, part.type(shown));
   const pasteInParts = (pasted: Field) => {
-    const after = bodyWith(pasted.text);
+    const after = bodyAfterTyping(pasted.text);
     setPaste({ before: body, after, at: part.start + caret });
     replaceBody(after, part.start + pasted.selection.end);
   };
@@ -95,7 +95,7 @@ function OpenField({ noteId, label, fill, place, ref, body }: Props & { body: st
         placeholder="Start writing. A line like “- [ ] Call Sam” becomes a task."
         font={font}
         fill={fill}
-        onChangeText={(typed) => typeInDraft(noteId, bodyWith(typed))}
+        onChangeText={(typed) => typeInDraft(noteId, bodyAfterTyping(typed))}
         onLongPaste={pasteInParts}
         onCaret={setCaret}
         onFollow={followAt}
