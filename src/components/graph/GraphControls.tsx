@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useKey } from '../../hooks/useKey';
 import { space } from '../../theme/metrics';
-import { CardSurface } from '../CardSurface';
+import { useColours } from '../../theme/useColours';
 import { IconButton } from '../IconButton';
 import type { GraphController } from './GraphController';
 
@@ -10,6 +10,7 @@ const PAN_STEP = 80;
 
 /** Buttons and keys for what is otherwise a drag, a pinch or the wheel. */
 export function GraphControls({ controller }: { controller: GraphController }) {
+  const { surface, outlineVariant } = useColours();
   const zoomIn = () => controller.zoom(ZOOM_STEP);
   const zoomOut = () => controller.zoom(1 / ZOOM_STEP);
   const fit = () => controller.fit();
@@ -31,14 +32,20 @@ export function GraphControls({ controller }: { controller: GraphController }) {
   });
 
   return (
-    <CardSurface style={styles.controls}>
+    <View style={[styles.bar, { backgroundColor: surface, borderColor: outlineVariant }]}>
       <IconButton icon="plus" label="Zoom in" onPress={zoomIn} />
       <IconButton icon="minus" label="Zoom out" onPress={zoomOut} />
       <IconButton icon="fit-to-screen-outline" label="Fit to screen" onPress={fit} />
-    </CardSurface>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { position: 'absolute', right: space.lg, bottom: space.lg },
+  bar: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingVertical: 2,
+    borderTopWidth: 1,
+  },
 });

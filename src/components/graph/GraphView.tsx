@@ -40,50 +40,52 @@ export function GraphView({ graph }: { graph: NoteGraph }) {
   const height = (view?.height ?? 0) + 2 * OVERSCAN;
   const { x, y, scale } = controller.transform;
   return (
-    <View
-      testID="graph-view"
-      aria-busy={!drawn?.settled}
-      style={styles.fill}
-      onLayout={({ nativeEvent }) => setView(nativeEvent.layout)}
-    >
-      <GraphSurface controller={controller} onTap={onTap}>
-        {scene && (
-          <Animated.View
-            style={[
-              styles.drawing,
-              ownLayer,
-              { width, height, transform: [{ translateX: x }, { translateY: y }, { scale }] },
-            ]}
-          >
-            <Svg
-              aria-hidden
-              width={width}
-              height={height}
-              viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
+    <>
+      <View
+        testID="graph-view"
+        aria-busy={!drawn?.settled}
+        style={styles.fill}
+        onLayout={({ nativeEvent }) => setView(nativeEvent.layout)}
+      >
+        <GraphSurface controller={controller} onTap={onTap}>
+          {scene && (
+            <Animated.View
+              style={[
+                styles.drawing,
+                ownLayer,
+                { width, height, transform: [{ translateX: x }, { translateY: y }, { scale }] },
+              ]}
             >
-              <Path
-                testID="graph-edges"
-                d={scene.edges}
-                stroke={colours.outline}
-                strokeOpacity={scene.dotSize < 6 ? 0.25 : 0.7}
-              />
-              <Path
-                d={scene.dots}
-                stroke={colours.primary}
-                strokeWidth={scene.dotSize}
-                strokeLinecap="round"
-              />
-            </Svg>
-            <View style={styles.middle}>
-              {scene.labels.map((label) => (
-                <NodeLabel key={label.node.id} label={label} nodes={graph.nodes} />
-              ))}
-            </View>
-          </Animated.View>
-        )}
-      </GraphSurface>
+              <Svg
+                aria-hidden
+                width={width}
+                height={height}
+                viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
+              >
+                <Path
+                  testID="graph-edges"
+                  d={scene.edges}
+                  stroke={colours.outline}
+                  strokeOpacity={scene.dotSize < 6 ? 0.25 : 0.7}
+                />
+                <Path
+                  d={scene.dots}
+                  stroke={colours.primary}
+                  strokeWidth={scene.dotSize}
+                  strokeLinecap="round"
+                />
+              </Svg>
+              <View style={styles.middle}>
+                {scene.labels.map((label) => (
+                  <NodeLabel key={label.node.id} label={label} nodes={graph.nodes} />
+                ))}
+              </View>
+            </Animated.View>
+          )}
+        </GraphSurface>
+      </View>
       <GraphControls controller={controller} />
-    </View>
+    </>
   );
 }
 
