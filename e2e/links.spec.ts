@@ -58,8 +58,10 @@ test('an unknown title offers a note, whose link follows a rename and a delete',
   await button(page, 'Delete note').click();
   await button(page, 'Delete').click();
   await expect(page.getByText('Note deleted')).toBeVisible();
+  await expect.poll(() => app.folder.read('Cena $& (2).md')).toBeNull();
   await page.getByRole('link', { name: 'Cena $& (2) (unresolved)' }).click();
   await button(page, 'Create note').click();
+  await expect(noteTitle(page)).toHaveValue('Cena $& (2)');
   await expect.poll(() => app.folder.read('Cena $& (2).md')).not.toBeNull();
   await app.open('/graph');
   await expect(page.getByText('2 notes · 1 link')).toBeVisible();

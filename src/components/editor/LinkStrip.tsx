@@ -1,5 +1,5 @@
 import { memo, useEffect, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { PixelRatio, ScrollView, StyleSheet } from 'react-native';
 import { newTitleFor } from '../../domain/links/linkTarget';
 import { nearestTargets } from '../../domain/links/nearestTargets';
 import { createLinkedNote, followLink } from '../../navigation/followLink';
@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
   },
   chips: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
-  chip: { maxWidth: 280 },
+  chip: { maxWidth: 280 * PixelRatio.getFontScale() },
   unresolved: { borderStyle: 'dashed' },
 });

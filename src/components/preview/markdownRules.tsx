@@ -2,49 +2,28 @@ import type { ReactNode } from 'react';
 import { ScrollView, Text, View } from 'react-native';
 import type { ASTNode, RenderFunction, RenderRules } from 'react-native-markdown-display';
 import { isWebAddress } from '../../domain/preview/markdown';
-import { followLink } from '../../navigation/followLink';
-import { openWebPage } from '../../platform/webPage';
-import { useIsResolved } from '../../store/notesStore';
-import { reportFailure } from '../../store/session';
-import { useColours } from '../../theme/useColours';
+import { TextLink } from '../tasks/TextLink';
+import { useTextLink } from '../tasks/useTextLink';
 
-/** Text answers a click, but Enter only when it is a real anchor. */
-const pressProps = (onPress: () => void) => ({
-  role: 'link' as const,
-  onPress,
-  onKeyDown: ({ key }: { key: string }) => key === 'Enter' && onPress(),
-});
-
-function NoteLink({ target, children }: { target: string; children: string }) {
-  const colours = useColours();
-  const resolved = useIsResolved(target);
+function Link({ children, ...target }: { note?: string; url?: string; children: ReactNode }) {
+  const { unresolved, follow } = useTextLink(target);
+  // Text answers a click, but Enter only when it is a real anchor.
+  const keys = { onKeyDown: ({ key }: { key: string }) => key === 'Enter' && follow() };
   return (
-    <Text
-      {...pressProps(() => followLink(target))}
-      aria-label={resolved ? undefined : `${children} (unresolved)`}
-      style={{
-        color: resolved ? colours.primary : colours.onSurfaceVariant,
-        textDecorationLine: 'underline',
-        textDecorationStyle: resolved ? 'solid' : 'dashed',
-      }}
+    <TextLink
+      followable
+      {...target}
+      {...keys}
+      aria-label={unresolved ? `${children} (unresolved)` : undefined}
     >
       {children}
-    </Text>
+    </TextLink>
   );
 }
 
 /** Only http and https open; any other address is just its text. */
 function WebLink({ url, children }: { url: string; children: ReactNode }) {
-  const color = useColours().primary;
-  if (!isWebAddress(url)) return <Text>{children}</Text>;
-  return (
-    <Text
-      {...pressProps(() => void openWebPage(url).catch(reportFailure))}
-      style={{ color, textDecorationLine: 'underline' }}
-    >
-      {children}
-    </Text>
-  );
+  return isWebAddress(url) ? <Link url={url}>{children}</Link> : <Text>{children}</Text>;
 }
 
 const heading =
@@ -98,9 +77,9 @@ export const markdownRules: RenderRules = {
   ),
   link,
   wikilink: (node) => (
-    <NoteLink key={node.key} target={node.attributes.target}>
+    <Link key={node.key} note={node.attributes.target}>
       {node.content}
-    </NoteLink>
+    </Link>
   ),
   // Never loaded: that would tell its server that the note was read.
   picture: (node) => (

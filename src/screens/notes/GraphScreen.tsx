@@ -3,13 +3,11 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { GraphView } from '../../components/graph/GraphView';
 import { Screen } from '../../components/Screen';
+import { counted } from '../../domain/counted';
 import { buildGraph } from '../../domain/graph/noteGraph';
 import { useNoteList } from '../../hooks/useNoteList';
 import { useProGate } from '../../hooks/useProGate';
 import { useNotesStore } from '../../store/notesStore';
-
-const counted = (count: number, thing: string) =>
-  `${count.toLocaleString()} ${thing}${count === 1 ? '' : 's'}`;
 
 function NotesGraph() {
   const notes = useNoteList();

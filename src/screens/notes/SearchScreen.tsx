@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { SearchResult } from '../../components/search/SearchResult';
 import { useSearchResults } from '../../components/search/useSearchResults';
 import { TextField } from '../../components/TextField';
+import { counted } from '../../domain/counted';
 import type { SearchHit } from '../../domain/search/searchNotes';
 import { useKey } from '../../hooks/useKey';
 import { goBack, openNote } from '../../navigation/navigationRef';
@@ -25,7 +26,7 @@ function open({ id, snippet }: SearchHit) {
 function summaryOf(query: string, total: number, reading: boolean): string {
   if (query.trim() === '') return total > 0 ? 'Recent notes' : '';
   if (reading) return 'Reading your notes…';
-  return total === 1 ? '1 note' : `${total.toLocaleString()} notes`;
+  return counted(total, 'note');
 }
 
 export function SearchScreen({ route: { params } }: ScreenProps<'Search'>) {
