@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { rowParsers } from '../../src/domain/preview/markdown';
 import { previewOf } from '../../src/domain/preview/previewRows';
 import { scanTasks } from '../../src/domain/tasks/scanNote';
@@ -86,4 +87,14 @@ test('a reference link finds its address in any row, and a footnote stays text',
   expect(rows.map((row) => row.source)).toEqual(['See [the map][Map] [^1]', '[^1]: Atlas']);
   const shown = tokensOf(rows[0].source, references).map((t) => t.attrGet('href') ?? t.content);
   expect(shown).toEqual(['See ', 'https://a.example/map', 'the map', '', ' [^1]']);
+});
+
+test('every task has a box, whatever comments and fences surround it', () => {
+  const unit = fc.constantFrom('\n', '\n', '- [ ] a', '- ', '  ', '> ', '<!--', '-->', '```', 'b');
+  fc.assert(
+    fc.property(fc.string({ unit, maxLength: 25, size: 'max' }), (text) => {
+      expect(previewRows(text).flatMap((row) => row.task ?? [])).toEqual(scanTasks(text));
+    }),
+    { seed: 1, numRuns: 2000, examples: [['<!---->```\n- [ ] a']] },
+  );
 });

@@ -1,4 +1,5 @@
 import { frontMatterEnd } from '../tasks/frontMatter';
+import { endOfLine } from '../tasks/lines';
 import { literalBlocks } from '../tasks/literalBlocks';
 import { scanTasks } from '../tasks/scanNote';
 import type { TaskLine } from '../tasks/task';
@@ -24,6 +25,8 @@ function withoutHidden(text: string, top: number): string {
     const block = text.slice(start, end);
     const opener = start + block.search(/```|~~~|<!--/);
     if (start < top || text[opener] !== '<' || !block.endsWith('-->')) continue;
+    // Text after the comment would be read anew as the start of a line, and might open a fence.
+    if (text.slice(end, endOfLine(text, end)).trim() !== '') continue;
     shown += text.slice(copied, opener) + onlyLineBreaks(text.slice(opener, end));
     copied = end;
   }
