@@ -5,6 +5,8 @@ import { NOT_LET_IN, apiUrl, askProgram } from './program';
 import { type FolderDetails, NOT_LET_IN_PATH } from './protocol';
 import { readyStorage } from './readyStorage';
 import { becomeSoleWindow } from './soleWindow';
+// Now, not at first use: the pass must be stored even if the page is left at once.
+import './admission';
 
 async function learnFolderDetails() {
   try {
