@@ -110,6 +110,7 @@ test('the parts of a long note hold all of it', () => {
   const blanks = '\n'.repeat(20_000);
   expect(cut(blanks).join('\n')).toBe(blanks);
   expect(cut(blanks)).toHaveLength(5);
+  expect(cut('word '.repeat(20_000))).toHaveLength(4);
   expect(cut('- [ ] A task\n'.repeat(10_000))).toHaveLength(1);
   for (const part of [...cut(lines), ...cut(oneLine)]) {
     expect(part.length).toBeLessThanOrEqual(110_000);

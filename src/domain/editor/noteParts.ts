@@ -1,11 +1,10 @@
 import type { Span } from '../tasks/inlineCode';
+import { endOfLine } from '../tasks/lines';
 import { isPairStart } from './textEdit';
 
-// A text field lays out all of its text on each key, which drags with many characters or lines.
-const WHOLE = { length: 300_000, lines: 12_000 };
-const PART = { length: 100_000, lines: 4000 };
-/** Of one endless line, which costs several times more for its length. */
-const LONGEST_LINE = 25_000;
+// A text field lays out all of its text on each key. One endless line is the slowest for its size.
+const WHOLE = { length: 300_000, lines: 12_000, lineLength: 50_000 };
+const PART = { length: 100_000, lines: 4000, lineLength: 25_000 };
 
 /** The stretches in which a note is edited: one, unless it is very long. They end with lines. */
 export function partsOf(text: string): Span[] {
@@ -21,16 +20,19 @@ export function partsOf(text: string): Span[] {
 
 export function fitsWhole(text: string): boolean {
   if (text.length > WHOLE.length) return false;
-  let lines = 1;
-  for (let at = text.indexOf('\n'); at >= 0; at = text.indexOf('\n', at + 1)) lines++;
-  return lines <= WHOLE.lines;
+  for (let start = 0, lines = 1; start < text.length; lines++) {
+    const end = endOfLine(text, start);
+    if (lines > WHOLE.lines || end - start > WHOLE.lineLength) return false;
+    start = end + 1;
+  }
+  return true;
 }
 
 function endOfPart(text: string, start: number): number {
-  const window = text.slice(start, start + PART.length + LONGEST_LINE);
+  const window = text.slice(start, start + PART.length + PART.lineLength);
   let end = -1;
   for (let lines = 0; lines < PART.lines && end < PART.length; lines++) {
-    const cut = end + LONGEST_LINE;
+    const cut = end + PART.lineLength;
     end = window.indexOf('\n', end + 1);
     if (end < 0 || end > cut) {
       return Math.min(text.length, start + cut + Number(isPairStart(window, cut - 1)));
