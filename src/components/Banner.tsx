@@ -36,10 +36,13 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    // Under large text, a button goes below the message.
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: space.md,
     padding: space.md,
     borderRadius: radius.md,
   },
-  message: { flex: 1, fontSize: 14, fontWeight: '500' },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 190, fontSize: 14, fontWeight: '500' },
 });

@@ -1,4 +1,5 @@
 import { StyleSheet, Text } from 'react-native';
+import { useLargeText } from '../hooks/useLayout';
 import { space, TOUCH_TARGET } from '../theme/metrics';
 import { useColours } from '../theme/useColours';
 import { Icon, type IconName } from './Icon';
@@ -13,6 +14,7 @@ interface Props extends Omit<TouchableProps, 'children'> {
 
 export function PillChip({ label, icon, selected, style, ...props }: Props) {
   const colours = useColours();
+  const lines = useLargeText() ? 2 : 1;
   const color = selected ? colours.onPrimaryContainer : colours.onSurfaceVariant;
   const ground = selected
     ? { backgroundColor: colours.primaryContainer, borderColor: colours.primary }
@@ -26,7 +28,7 @@ export function PillChip({ label, icon, selected, style, ...props }: Props) {
       style={[styles.chip, ground, style]}
     >
       {icon && <Icon name={icon} size={16} colour={color} />}
-      <Text numberOfLines={2} style={[styles.label, { color }]}>
+      <Text numberOfLines={lines} style={[styles.label, { color }]}>
         {label}
       </Text>
     </Touchable>
@@ -48,5 +50,5 @@ const styles = StyleSheet.create({
     // A pill on one line, and still clear of its words on two.
     borderRadius: TOUCH_TARGET / 2,
   },
-  label: { flexShrink: 1, fontSize: 14, fontWeight: '500' },
+  label: { flexShrink: 1, minWidth: 0, fontSize: 14, fontWeight: '500' },
 });

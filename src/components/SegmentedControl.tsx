@@ -1,5 +1,5 @@
 import { StyleSheet, Text, View, type StyleProp, type ViewStyle } from 'react-native';
-import { radius, space, TOUCH_TARGET } from '../theme/metrics';
+import { FRAME_FONT_SCALE, radius, space, TOUCH_TARGET } from '../theme/metrics';
 import { useColours } from '../theme/useColours';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -10,7 +10,7 @@ interface Props<T extends string> {
   options: readonly { value: T; label: string; icon?: IconName }[];
   value: T;
   onChange: (value: T) => void;
-  /** 'tab' switches between views; 'radio' chooses a value in a form. */
+  /** 'tab' switches between views from a header; 'radio' chooses a value in a form. */
   role?: 'tab' | 'radio';
   style?: StyleProp<ViewStyle>;
 }
@@ -40,7 +40,12 @@ export function SegmentedControl<T extends string>(props: Props<T>) {
             ]}
           >
             {option.icon && <Icon name={option.icon} size={18} colour={color} />}
-            <Text style={[styles.label, { color }]}>{option.label}</Text>
+            <Text
+              maxFontSizeMultiplier={role === 'tab' ? FRAME_FONT_SCALE : undefined}
+              style={[styles.label, { color }]}
+            >
+              {option.label}
+            </Text>
           </Touchable>
         );
       })}

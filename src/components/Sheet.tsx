@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
   },
   sheet: { width: '100%', flexShrink: 1, borderRadius: radius.lg, boxShadow: FLOATING_SHADOW },
   header: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: 20 },
-  title: { flex: 1, fontSize: 20, fontWeight: '700' },
+  title: { flex: 1, paddingVertical: space.sm, fontSize: 20, fontWeight: '700' },
   body: { paddingHorizontal: 20, paddingTop: space.xs, paddingBottom: 20, gap: space.lg },
   shrink: { flexShrink: 1 },
   footer: {

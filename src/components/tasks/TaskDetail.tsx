@@ -44,7 +44,7 @@ function Detail({ taskId, onClose }: Props) {
   );
 }
 
-/** Put it last in a row: it is a sheet on phones, and a side panel otherwise. */
+/** Put it last in a row: it is a side panel where there is room, and a sheet otherwise. */
 export function TaskDetail(props: Props) {
   // Keyed, so that what was typed for one task is saved to it before the next one shows.
   return <Detail key={props.taskId} {...props} />;

@@ -1,7 +1,6 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKey } from '../../../hooks/useKey';
-import { useLayout } from '../../../hooks/useLayout';
 import { rememberFocus } from '../../../platform/focus';
 import { space } from '../../../theme/metrics';
 import { useColours } from '../../../theme/useColours';
@@ -17,6 +16,8 @@ interface Props {
 }
 
 const TITLE = 'Task detail';
+/** The least width, at normal text size, at which the panel and what is beside it both read well. */
+const ROOM_FOR_PANEL = 700;
 
 function SidePanel({ footer, onClose, children }: Props) {
   const { surface, outlineVariant: borderColor } = useColours();
@@ -54,7 +55,8 @@ function SidePanel({ footer, onClose, children }: Props) {
 }
 
 export function DetailFrame(props: Props) {
-  if (useLayout() !== 'phone') return <SidePanel {...props} />;
+  const { width, fontScale } = useWindowDimensions();
+  if (width >= ROOM_FOR_PANEL * Math.max(1, fontScale)) return <SidePanel {...props} />;
   return <Sheet title={TITLE} testID="task-detail" {...props} />;
 }
 

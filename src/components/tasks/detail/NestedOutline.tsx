@@ -23,8 +23,10 @@ function OutlineLine({ line, taskId }: { line: string; taskId: string | undefine
   return (
     <View style={[styles.subtask, { marginLeft: marginLeft - space.md }]}>
       <TaskTickBox task={subtask} />
-      <TaskText followLinks text={subtask.text} done={subtask.done} style={styles.text} />
-      {subtask.dueDate && <DueChip dueDate={subtask.dueDate} done={subtask.done} />}
+      <View style={styles.words}>
+        <TaskText followLinks text={subtask.text} done={subtask.done} style={styles.text} />
+        {subtask.dueDate && <DueChip dueDate={subtask.dueDate} done={subtask.done} />}
+      </View>
     </View>
   );
 }
@@ -51,5 +53,13 @@ const styles = StyleSheet.create({
   label: { marginBottom: space.xs },
   note: { paddingVertical: space.xs },
   subtask: { flexDirection: 'row', alignItems: 'center' },
-  text: { flex: 1, paddingVertical: space.xs, paddingRight: space.sm },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    paddingVertical: space.xs,
+  },
+  text: { maxWidth: '100%' },
 });
