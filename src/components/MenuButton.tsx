@@ -1,9 +1,7 @@
-import { useRef, useState } from 'react';
-import type { View } from 'react-native';
 import { ActionMenu, type MenuItem } from './ActionMenu';
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
-import { measureAnchor, type Anchor } from './overlay/anchor';
+import { useMenuAnchor } from './overlay/useMenuAnchor';
 
 interface Props {
   label: string;
@@ -12,19 +10,11 @@ interface Props {
 }
 
 export function MenuButton({ label, items, icon = 'dots-vertical' }: Props) {
-  const button = useRef<View>(null);
-  const [anchor, setAnchor] = useState<Anchor | null>(null);
+  const { opener, menu } = useMenuAnchor();
   return (
     <>
-      <IconButton
-        ref={button}
-        icon={icon}
-        label={label}
-        aria-haspopup="menu"
-        aria-expanded={anchor !== null}
-        onPress={() => measureAnchor(button.current, setAnchor)}
-      />
-      <ActionMenu label={label} anchor={anchor} items={items} onClose={() => setAnchor(null)} />
+      <IconButton {...opener} icon={icon} label={label} />
+      <ActionMenu label={label} {...menu} items={items} />
     </>
   );
 }

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { dateOf, shiftDay, weekdayOf, type Day } from '../../domain/dates/day';
+import { dateOf, shiftDay, WEEKDAY_NAMES, weekdayOf, type Day } from '../../domain/dates/day';
 import { isChecked } from '../../domain/habits/checks';
 import type { Habit } from '../../domain/habits/habitSchema';
-import { WEEKDAY_NAMES } from '../../domain/habits/schedule';
 import { useHabitChecks } from '../../store/habitsStore';
 import { space } from '../../theme/metrics';
 import { useColours } from '../../theme/useColours';

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { WEEKDAY_NAMES } from '../../domain/dates/day';
 import { habitFormSchema } from '../../domain/habits/habitFormSchema';
 import type { Habit } from '../../domain/habits/habitSchema';
-import { EVERY_DAY, WEEKDAY_NAMES } from '../../domain/habits/schedule';
+import { EVERY_DAY } from '../../domain/habits/schedule';
 import { useForm } from '../../hooks/useForm';
 import { useLargeText } from '../../hooks/useLayout';
 import { saveHabit } from '../../store/habitsStore';

@@ -1,11 +1,12 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { counted } from '../../domain/counted';
 import type { Day } from '../../domain/dates/day';
 import { isChecked } from '../../domain/habits/checks';
 import type { Habit } from '../../domain/habits/habitSchema';
 import { describeWeekdays, isScheduled, weekdaysOn } from '../../domain/habits/schedule';
-import { currentStreak, describeStreak } from '../../domain/habits/streaks';
+import { currentStreak } from '../../domain/habits/streaks';
 import { useLargeText } from '../../hooks/useLayout';
 import { navigate } from '../../navigation/navigationRef';
 import { haptics } from '../../platform/haptics';
@@ -50,7 +51,7 @@ export const HabitRow = memo(function HabitRow({ habit, today }: { habit: Habit;
         <View style={styles.streak}>
           <Icon name="fire" size={18} colour={streakColour} />
           <Text testID="habit-streak" variant="labelLarge" style={{ color: streakColour }}>
-            {describeStreak(streak)}
+            {counted(streak, 'day')}
           </Text>
         </View>
       </Touchable>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { describeStreak } from '../../domain/habits/streaks';
+import { counted } from '../../domain/counted';
 import { useLargeText } from '../../hooks/useLayout';
 import { space } from '../../theme/metrics';
 import { useColours } from '../../theme/useColours';
@@ -20,7 +20,7 @@ export function StreakFigures({ current, longest }: { current: number; longest: 
         <CardSurface key={id} accessible style={[styles.figure, sideBySide && styles.half]}>
           <Hint>{label}</Hint>
           <Text testID={id} variant="headlineMedium" style={[styles.days, { color }]}>
-            {describeStreak(days)}
+            {counted(days, 'day')}
           </Text>
         </CardSurface>
       ))}

@@ -2,13 +2,14 @@ import { useState } from 'react';
 import { Text } from 'react-native-paper';
 import { lastStage } from '../../domain/board/stages';
 import type { Stage } from '../../domain/board/stageSchema';
+import { counted } from '../../domain/counted';
 import { messageOf } from '../../domain/refusal';
 import { deleteStage } from '../../store/stageActions';
 import { useTasksStore } from '../../store/tasksStore';
 import { Button } from '../Button';
 import { FieldError } from '../FieldError';
 import { Sheet } from '../Sheet';
-import { cardsInWords, useCardCounts } from './useCardCounts';
+import { useCardCounts } from './useCardCounts';
 
 interface Props {
   stage: Stage;
@@ -27,7 +28,7 @@ export function DeleteStageDialog({ stage, onDeleted, onCancel }: Props) {
   const consequences = first && [
     count === 0
       ? 'It has no cards.'
-      : `${cardsInWords(count)} will move to the bottom of “${first.name}”. No checkbox changes.`,
+      : `${counted(count, 'card')} will move to the bottom of “${first.name}”. No checkbox changes.`,
     stage.id === lastStage(stages).id && `“${remaining.at(-1)?.name}” will now complete tasks.`,
   ];
   const confirm = () =>

@@ -1,13 +1,13 @@
 import { Platform, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { Stage } from '../../domain/board/stageSchema';
+import { counted } from '../../domain/counted';
 import { FLOATING_SHADOW, radius, space, TOUCH_TARGET } from '../../theme/metrics';
 import { useColours } from '../../theme/useColours';
 import { CardSurface } from '../CardSurface';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Touchable } from '../Touchable';
-import { cardsInWords } from './useCardCounts';
 
 interface Props {
   stage: Stage;
@@ -27,7 +27,7 @@ export function StageRow(props: Props) {
   const colours = useColours();
   const facts = [
     last && 'Completes tasks',
-    cardsInWords(count),
+    counted(count, 'card'),
     stage.limit && `limit ${stage.limit}`,
   ];
   const detail = facts.filter(Boolean).join(' · ');

@@ -2,9 +2,6 @@ import { useMemo } from 'react';
 import { placeOf } from '../../domain/board/placement';
 import { useTasksStore } from '../../store/tasksStore';
 
-export const cardsInWords = (count: number) =>
-  count === 1 ? '1 card' : `${count.toLocaleString('en')} cards`;
-
 /** How many cards each stage holds, counting those that the board hides. */
 export function useCardCounts(): (stageId: string) => number {
   const state = useTasksStore();

@@ -1,7 +1,6 @@
-import { useRef, useState, type ComponentProps } from 'react';
-import type { View } from 'react-native';
+import type { ComponentProps } from 'react';
 import type { Day } from '../../domain/dates/day';
-import { measureAnchor, type Anchor } from '../overlay/anchor';
+import { useMenuAnchor } from '../overlay/useMenuAnchor';
 import { PillChip } from '../PillChip';
 import { DueDateMenu } from './DueDateMenu';
 
@@ -12,23 +11,11 @@ type Props = Pick<ComponentProps<typeof PillChip>, 'label' | 'aria-label' | 'rol
 
 /** A chip that opens the date control. */
 export function DateChip({ value, onChange, ...chipProps }: Props) {
-  const chip = useRef<View>(null);
-  const [anchor, setAnchor] = useState<Anchor | null>(null);
+  const { opener, menu } = useMenuAnchor();
   return (
     <>
-      <PillChip
-        {...chipProps}
-        ref={chip}
-        icon="calendar-blank-outline"
-        aria-haspopup="menu"
-        onPress={() => measureAnchor(chip.current, setAnchor)}
-      />
-      <DueDateMenu
-        anchor={anchor}
-        value={value}
-        onChange={onChange}
-        onClose={() => setAnchor(null)}
-      />
+      <PillChip {...chipProps} {...opener} icon="calendar-blank-outline" />
+      <DueDateMenu {...menu} value={value} onChange={onChange} />
     </>
   );
 }

@@ -10,6 +10,17 @@ export type Day = string;
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
 
+/** Monday first: weekday 1 is at index 0. */
+export const WEEKDAY_NAMES = [
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+  'Sunday',
+] as const;
+
 export function dayOf(instant: number | Date): Day {
   return formatISO(instant, { representation: 'date' });
 }

@@ -1,16 +1,5 @@
-import { daysBetween, weekdayOf, type Day } from '../dates/day';
+import { daysBetween, WEEKDAY_NAMES, weekdayOf, type Day } from '../dates/day';
 import type { HabitFields } from './habitSchema';
-
-/** Monday first: weekday 1 is at index 0. */
-export const WEEKDAY_NAMES = [
-  'Monday',
-  'Tuesday',
-  'Wednesday',
-  'Thursday',
-  'Friday',
-  'Saturday',
-  'Sunday',
-] as const;
 
 export const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
 

@@ -40,7 +40,3 @@ export function currentStreak(habit: Scheduled, checks: Checks, today: Day): num
 export function longestStreak(habit: Scheduled, checks: Checks, today: Day): number {
   return Math.max(...runs(habit, checks, today));
 }
-
-export function describeStreak(days: number): string {
-  return days === 1 ? '1 day' : `${days} days`;
-}

@@ -1,6 +1,5 @@
-import { daysBetween, weekdayOf, type Day } from '../dates/day';
+import { daysBetween, WEEKDAY_NAMES, weekdayOf, type Day } from '../dates/day';
 
-const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 
 /** "Jan 7", with the year when it is not this one. */
@@ -14,7 +13,7 @@ export function dueWords(day: Day, today: Day, done = false): string {
   const ahead = daysBetween(today, day);
   if (ahead === 0) return 'Today';
   if (ahead === 1) return 'Tomorrow';
-  if (ahead > 1 && ahead < 7) return WEEKDAYS[weekdayOf(day) - 1]!;
+  if (ahead > 1 && ahead < 7) return WEEKDAY_NAMES[weekdayOf(day) - 1]!;
   if (ahead > 0 || done) return ahead === -1 ? 'Yesterday' : shortDate(day, today);
   if (ahead < -30) return `Overdue since ${shortDate(day, today)}`;
   return ahead === -1 ? '1 day overdue' : `${-ahead} days overdue`;

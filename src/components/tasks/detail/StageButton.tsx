@@ -1,5 +1,3 @@
-import { useRef, useState } from 'react';
-import type { View } from 'react-native';
 import { placeOf } from '../../../domain/board/placement';
 import { lastStage } from '../../../domain/board/stages';
 import type { Task } from '../../../domain/tasks/task';
@@ -7,15 +5,14 @@ import { moveCards } from '../../../store/boardActions';
 import { useTasksStore } from '../../../store/tasksStore';
 import { useColours } from '../../../theme/useColours';
 import { ActionMenu, type MenuItem } from '../../ActionMenu';
-import { measureAnchor, type Anchor } from '../../overlay/anchor';
+import { useMenuAnchor } from '../../overlay/useMenuAnchor';
 import { PillChip } from '../../PillChip';
 
 /** Shows a task's stage, and moves it to another. */
 export function StageButton({ task }: { task: Task }) {
   const colours = useColours();
   const stages = useTasksStore((state) => state.stages);
-  const button = useRef<View>(null);
-  const [anchor, setAnchor] = useState<Anchor | null>(null);
+  const { opener, menu } = useMenuAnchor();
   const { stageId } = placeOf(task, stages);
   const current = stages.find((stage) => stage.id === stageId) ?? stages[0];
 
@@ -30,14 +27,12 @@ export function StageButton({ task }: { task: Task }) {
   return (
     <>
       <PillChip
-        ref={button}
+        {...opener}
         icon="view-column-outline"
         label={current.name}
         aria-label={`Stage: ${current.name}`}
-        aria-haspopup="menu"
-        onPress={() => measureAnchor(button.current, setAnchor)}
       />
-      <ActionMenu label="Stage" anchor={anchor} items={items} onClose={() => setAnchor(null)} />
+      <ActionMenu label="Stage" {...menu} items={items} />
     </>
   );
 }
