@@ -32,7 +32,7 @@ function endOfPart(text: string, start: number): number {
   const window = text.slice(start, start + PART.length + PART.lineLength);
   let end = -1;
   for (let lines = 0; lines < PART.lines && end < PART.length; lines++) {
-    const cut = end + PART.lineLength;
+    const cut = end + 1 + PART.lineLength;
     end = window.indexOf('\n', end + 1);
     if (end < 0 || end > cut) {
       return Math.min(text.length, start + cut + Number(isPairStart(window, cut - 1)));
