@@ -76,3 +76,16 @@ test('midnight turns the page, but not under someone who is writing', async ({ a
   await expect(page.getByRole('heading', { name: '2027-01-08' })).toBeVisible();
   await expect(body).toHaveValue('');
 });
+
+test('the daily note’s recordings show under it', async ({ app, page }) => {
+  const button = (name: string | RegExp) => page.getByRole('button', { name });
+  await page.context().grantPermissions(['microphone']);
+  await app.open('/today');
+  await button('Open full note').tap();
+  await button('Record voice').tap();
+  await expect(page.getByRole('timer')).toHaveText(/0:(0[2-9]|[1-5]\d)/);
+  await button('Stop and save').tap();
+  await button('Back').tap();
+  await expect(button('Open full note')).toBeVisible();
+  await expect(button(/^Play recording 1/)).toBeVisible();
+});
