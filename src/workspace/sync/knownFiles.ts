@@ -24,6 +24,9 @@ export interface NoteFacts {
   ousted?: boolean;
 }
 
+/** Stands in `hash` for a new file whose first write was cut short. */
+export const NEVER_WHOLE = '';
+
 export interface KnownFile {
   path: string;
   /** Empty when the file must be read again. */

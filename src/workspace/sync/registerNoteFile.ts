@@ -5,7 +5,7 @@ import { isNamedFor, notePath, titleFromPath } from '../../sync/format/fileNames
 import { roleOf } from '../../sync/format/layout';
 import { isStub, readNoteFile, type NoteFile } from '../../sync/format/noteFile';
 import type { Arrival } from '../../sync/pull';
-import type { KnownNoteFile, NoteFacts } from './knownFiles';
+import { NEVER_WHOLE, type KnownNoteFile, type NoteFacts } from './knownFiles';
 import type { Link } from './link';
 import { claimOfPlainFile } from './strippedFiles';
 
@@ -31,7 +31,7 @@ function firstWriteAt({ ws, pending }: Link, path: string): NoteFacts | undefine
     const note = ws.notes.get(id);
     if (!note || ![0, 1].some((n) => notePath(note.folder, note.title, id, n) === path)) continue;
     const names = { claim: id, id, title: note.title, named: true };
-    return { kind: 'edited', ...names, seen: {}, hash: '', frame: {}, addedAt: ws.now() };
+    return { kind: 'edited', ...names, seen: {}, hash: NEVER_WHOLE, frame: {}, addedAt: ws.now() };
   }
 }
 
@@ -81,7 +81,10 @@ export function registerNoteFile(link: Link, arrival: Arrival): ReadNote | null 
     return note ? { entry, file, before } : null;
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    link.files.put({ path, tag, note: before, cause: error.message });
+    // A note outlasts its file's bad state, unless it only came of a copy that was arriving in parts.
+    const wasCopy = before?.kind === 'edited' && before.id !== before.claim;
+    link.files.put({ path, tag, note: wasCopy ? undefined : before, cause: error.message });
+    link.wantsListing ||= wasCopy;
     return null;
   }
 }

@@ -1,7 +1,7 @@
 import type { Note } from '../../domain/notes/note';
 import { FolderError } from '../../sync/folder';
 import { folderOf, notePath, pathKey } from '../../sync/format/fileNames';
-import type { KnownNoteFile } from './knownFiles';
+import { NEVER_WHOLE, type KnownNoteFile } from './knownFiles';
 import { readAgain, succeeded, type Link } from './link';
 import { homeOf, isIntact, isReadable, isTrash } from './ownership';
 import { knownNoteAt } from './registerNoteFile';
@@ -49,7 +49,9 @@ export async function tidyFiles(link: Link, id: string, written?: string): Promi
 
   const outgrown = files.ofNote(id).filter((file) => {
     if (file.path === home.path || file.tag === '') return false;
-    if (!isReadable(files, file)) return written !== undefined && file.stub === true;
+    // A stub may be another device's file arriving, unless this one has just written or began it.
+    const isOurs = written !== undefined || file.note.hash === NEVER_WHOLE;
+    if (!isReadable(files, file)) return isOurs && file.stub === true;
     // Another program's file goes only when the user has renamed or deleted the note here.
     return isIntact(file) ? supersedes(home, file, note) : written !== undefined;
   });
