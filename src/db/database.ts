@@ -25,3 +25,14 @@ export async function inTransaction(db: Database, work: () => Promise<void>): Pr
 export async function runBatch(db: Database, sql: string, items: readonly unknown[]) {
   if (items.length > 0) await db.runAsync(sql, JSON.stringify(items));
 }
+
+/** `runBatch` for `json_each`'s `key` and `value`, which spare SQLite parsing each row again. */
+export async function runKeyed(
+  db: Database,
+  sql: string,
+  entries: readonly (readonly [string, unknown])[],
+  ...params: SqlValue[]
+) {
+  if (entries.length === 0) return;
+  await db.runAsync(sql, ...params, JSON.stringify(Object.fromEntries(entries)));
+}

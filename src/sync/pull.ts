@@ -29,6 +29,8 @@ const BATCH_FILES: [FileRole, number][] = [
   ['trash', 200],
   ['version', 200],
 ];
+/** Each batch costs a commit and holds up typing. A computer has the speed for larger ones. */
+const DESKTOP_FACTOR = 2;
 const BATCH_BYTES = 1024 * 1024;
 
 async function read(folder: Folder, entries: FolderEntry[], role: FileRole): Promise<Arrival[]> {
@@ -72,7 +74,7 @@ export async function pull(folder: Folder, since: Cursor, only?: string[]): Prom
   const roles = changed.map(({ path }) => roleOf(path));
   const batches = BATCH_FILES.flatMap(([role, maxFiles]) => {
     const files = changed.filter((_, index) => roles[index] === role);
-    const groups = inBatches(files, maxFiles);
+    const groups = inBatches(files, maxFiles * (folder.kind === 'desktop' ? DESKTOP_FACTOR : 1));
     // With the latest logs first, the records that they replace need not be stored.
     if (role === 'log') groups.reverse();
     return groups.map((batch) => ({

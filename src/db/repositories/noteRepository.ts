@@ -1,5 +1,5 @@
 import type { Note } from '../../domain/notes/note';
-import { runBatch, type Database } from '../database';
+import { runKeyed, type Database } from '../database';
 import { eachRow, type OnSkip } from '../rows';
 
 export function eachNote(db: Database, onSkip: OnSkip, visit: (note: Note) => void) {
@@ -7,11 +7,11 @@ export function eachNote(db: Database, onSkip: OnSkip, visit: (note: Note) => vo
 }
 
 export function writeNotes(db: Database, notes: readonly Note[]) {
-  return runBatch(
+  return runKeyed(
     db,
-    `INSERT INTO notes (id, data) SELECT value ->> 'id', value FROM json_each(?) WHERE true
+    `INSERT INTO notes (id, data) SELECT key, value FROM json_each(?) WHERE true
      ON CONFLICT DO UPDATE SET data = excluded.data`,
-    notes,
+    notes.map((note) => [note.id, note]),
   );
 }
 
@@ -25,10 +25,10 @@ export async function readBodies(db: Database, noteIds: readonly string[]) {
 }
 
 export function writeBodies(db: Database, bodies: ReadonlyMap<string, string>) {
-  return runBatch(
+  return runKeyed(
     db,
-    `INSERT INTO bodies (note_id, body) SELECT value ->> 0, value -> 1 FROM json_each(?) WHERE true
+    `INSERT INTO bodies (note_id, body) SELECT key, value FROM json_each(?) WHERE true
      ON CONFLICT DO UPDATE SET body = excluded.body`,
-    [...bodies],
+    [...bodies].map(([noteId, body]) => [noteId, JSON.stringify(body)]),
   );
 }

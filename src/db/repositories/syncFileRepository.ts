@@ -1,4 +1,4 @@
-import { runBatch, type Database } from '../database';
+import { runBatch, runKeyed, type Database } from '../database';
 import { eachRow } from '../rows';
 
 /** The folder that the known files belong to. It is being joined until it has been read once. */
@@ -23,11 +23,11 @@ export function eachKnownFile<File>(db: Database, visit: (file: File) => void) {
 }
 
 export function writeKnownFiles(db: Database, files: readonly { path: string }[]) {
-  return runBatch(
+  return runKeyed(
     db,
-    `INSERT INTO sync_files (id, data) SELECT value ->> 'path', value FROM json_each(?) WHERE true
+    `INSERT INTO sync_files (id, data) SELECT key, value FROM json_each(?) WHERE true
      ON CONFLICT DO UPDATE SET data = excluded.data`,
-    files,
+    files.map((file) => [file.path, file]),
   );
 }
 

@@ -1,5 +1,5 @@
 import type { Task } from '../../domain/tasks/task';
-import { runBatch, type Database } from '../database';
+import { runKeyed, type Database } from '../database';
 import { eachRow, type OnSkip } from '../rows';
 
 interface TaskEntry {
@@ -17,14 +17,16 @@ export function eachTask(db: Database, onSkip: OnSkip, visit: (entry: TaskEntry)
   );
 }
 
-export function writeTasks(db: Database, entries: readonly TaskEntry[]) {
-  return runBatch(
-    db,
-    `INSERT INTO tasks (id, data, vanished_at)
-     SELECT value ->> '$.task.id', value -> 'task', value ->> 'vanishedAt' FROM json_each(?) WHERE true
-     ON CONFLICT DO UPDATE SET data = excluded.data, vanished_at = excluded.vanished_at`,
-    entries,
-  );
+export async function writeTasks(db: Database, entries: readonly TaskEntry[]) {
+  for (const time of new Set(entries.map(({ vanishedAt }) => vanishedAt))) {
+    await runKeyed(
+      db,
+      `INSERT INTO tasks (id, data, vanished_at) SELECT key, value, ? FROM json_each(?) WHERE true
+       ON CONFLICT DO UPDATE SET data = excluded.data, vanished_at = excluded.vanished_at`,
+      entries.filter(({ vanishedAt }) => vanishedAt === time).map(({ task }) => [task.id, task]),
+      time,
+    );
+  }
 }
 
 export async function forgetVanishedTasks(db: Database, before: number) {

@@ -36,9 +36,9 @@ export async function sendRecords(link: Link): Promise<boolean> {
       }))
       .filter(({ text }) => text !== last.text);
 
-    const outcomes = await link.remote.push(
-      logs.map((log) => ({ ...log, bytes: toBytes(log.text) })),
-    );
+    // All at once, since most of a write is waiting for the disk.
+    const pushes = logs.map((log) => link.remote.push([{ ...log, bytes: toBytes(log.text) }]));
+    const outcomes = (await Promise.all(pushes)).flat();
     const written = logs.filter(({ path, text }, index) => {
       const outcome = outcomes[index];
       if (!succeeded(link, path, outcome) || !outcome) return false;
