@@ -1,14 +1,7 @@
 import type { View } from 'react-native';
+import type { Point, Size } from '../../domain/geometry';
 
-export interface Point {
-  x: number;
-  y: number;
-}
-
-export interface Frame extends Point {
-  width: number;
-  height: number;
-}
+export type Frame = Point & Size;
 
 /** Where a view is in the window right now. Unlike `measureInWindow`, this answers at once. */
 export function frameOf(view: View | null | undefined): Frame | null {

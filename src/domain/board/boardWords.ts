@@ -1,3 +1,4 @@
+import { counted } from '../counted';
 import type { Day } from '../dates/day';
 import { dueWords, shortDate } from '../tasks/dueWords';
 import { plainText } from '../tasks/inlineMarkdown';
@@ -15,9 +16,7 @@ export const DUE_PRESETS: Record<DuePreset, string> = {
   none: 'No date',
 };
 
-export function countOfCards(count: number): string {
-  return `${count} ${count === 1 ? 'card' : 'cards'}`;
-}
+export const countOfCards = (count: number) => counted(count, 'card');
 
 export function countWords(counts: Pick<Column, 'matching' | 'total'>, filtering: boolean): string {
   return filtering ? `${counts.matching} of ${counts.total}` : `${counts.total}`;

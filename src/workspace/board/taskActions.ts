@@ -1,5 +1,6 @@
 import { cardAfterTick } from '../../domain/board/placement';
 import { ranksBetween } from '../../domain/board/rank';
+import { counted } from '../../domain/counted';
 import type { Day } from '../../domain/dates/day';
 import { withDueDate, withText } from '../../domain/tasks/editLine';
 import { nestedLines } from '../../domain/tasks/parseTasks';
@@ -10,8 +11,6 @@ import type { Workspace } from '../workspace';
 import { removeBlock } from './blockEdits';
 import { notesOfTasks, undoable } from './history';
 import { changeLines, placeCards } from './lineEdits';
-
-const counted = (count: number) => (count === 1 ? 'task' : `${count} tasks`);
 
 /** Ticking moves cards to the top of the last stage; unticking returns them to where they were. */
 export function setTasksDone(ws: Workspace, taskIds: readonly string[], done: boolean) {
@@ -28,7 +27,7 @@ export function setTasksDone(ws: Workspace, taskIds: readonly string[], done: bo
         done,
         card: cardAfterTick(task, done, () => top[index] ?? '', tx.now, stages),
       }));
-      const label = `${done ? 'Completed' : 'Reopened'} ${counted(tasks.length)}`;
+      const label = `${done ? 'Completed' : 'Reopened'} ${tasks.length === 1 ? 'task' : counted(tasks.length, 'task')}`;
       return { label, edit: placeCards(placings) };
     },
   );
@@ -41,7 +40,7 @@ export function setTasksDue(ws: Workspace, taskIds: readonly string[], dueDate: 
     () => {
       const tasks = requireTasks(ws, taskIds);
       const rewrite = (line: string) => withDueDate(line, dueDate);
-      const subject = tasks.length === 1 ? '' : ` of ${tasks.length} tasks`;
+      const subject = tasks.length === 1 ? '' : ` of ${counted(tasks.length, 'task')}`;
       return {
         label: `${dueDate ? 'Set' : 'Cleared'} the due date${subject}`,
         edit: changeLines(

@@ -1,9 +1,9 @@
 import type { ReactNode, Ref } from 'react';
 import { Pressable, StyleSheet, Text, View, type ViewProps } from 'react-native';
+import type { Point } from '../../../domain/geometry';
 import { space } from '../../../theme/metrics';
 import { useColours } from '../../../theme/useColours';
 import { IconButton } from '../../IconButton';
-import type { Point } from '../frame';
 import { cardStyles } from './cardStyles';
 import type { Modifiers } from './pressCard';
 

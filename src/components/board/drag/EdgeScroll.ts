@@ -1,5 +1,6 @@
 import { edgePull, scrollStep } from '../../../domain/board/autoScroll';
-import { frameOf, type Point } from '../frame';
+import type { Point } from '../../../domain/geometry';
+import { frameOf } from '../frame';
 import { lanes } from '../lanes';
 import type { Scroller } from '../list/Scroller';
 import { columnScroller, laneScroller, stripScroller } from '../list/scrollers';

@@ -1,11 +1,12 @@
 import { spotAt } from '../../../domain/board/landing';
 import { heightAt, rowAt, topOf } from '../../../domain/board/rowLayout';
+import type { Point } from '../../../domain/geometry';
 import { announce } from '../../../platform/announce';
 import { haptics } from '../../../platform/haptics';
 import { holdColumns } from '../../../store/boardStore';
 import { idsActingWith } from '../../../store/boardSelectionStore';
 import { moveTo, moveToStage } from '../cardCommands';
-import { frameOf, type Point } from '../frame';
+import { frameOf } from '../frame';
 import { columnScroller } from '../list/scrollers';
 import { useDragState } from './dragState';
 import { zones } from './dropZones';

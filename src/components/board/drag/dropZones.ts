@@ -4,7 +4,8 @@ import type { BoardCard } from '../../../domain/board/boardCard';
 import { LANE_GAP } from '../../../domain/board/laneLayout';
 import type { Offsets } from '../../../domain/board/rowLayout';
 import type { Stage } from '../../../domain/board/stageSchema';
-import { frameOf, type Frame, type Point } from '../frame';
+import type { Point } from '../../../domain/geometry';
+import { frameOf, type Frame } from '../frame';
 
 export interface ListZone {
   stage: Stage;

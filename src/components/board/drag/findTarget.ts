@@ -1,8 +1,9 @@
 import { orderOf, sortedIndex } from '../../../domain/board/cardOrder';
 import { arrivalByDate } from '../../../domain/board/landing';
 import { gapAt } from '../../../domain/board/rowLayout';
+import type { Point } from '../../../domain/geometry';
 import { useBoardStore } from '../../../store/boardStore';
-import { frameOf, type Point } from '../frame';
+import { frameOf } from '../frame';
 import { columnScroller } from '../list/scrollers';
 import type { DropTarget, Lifted } from './dragState';
 import { holds, stageAt, zones } from './dropZones';

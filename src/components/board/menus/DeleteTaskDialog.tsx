@@ -1,4 +1,5 @@
 import { cardName } from '../../../domain/board/boardWords';
+import { counted } from '../../../domain/counted';
 import { deleteTask } from '../../../store/boardActions';
 import { useNote } from '../../../store/notesStore';
 import { tasksOfNote, useTask } from '../../../store/tasksStore';
@@ -10,10 +11,7 @@ export function DeleteTaskDialog({ taskId, nestedLines }: { taskId: string; nest
   const task = useTask(taskId);
   const note = useNote(task?.noteId ?? '');
   if (!task || !note) return null;
-  const nested =
-    nestedLines === 0
-      ? ''
-      : ` and its ${nestedLines} nested ${nestedLines === 1 ? 'line' : 'lines'}`;
+  const nested = nestedLines === 0 ? '' : ` and its ${counted(nestedLines, 'nested line')}`;
   return (
     <ConfirmDialog
       destructive

@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { cardSources, sourcesNamed, type CardSource } from '../../../domain/board/cardSources';
+import { counted } from '../../../domain/counted';
 import { useBoardStore } from '../../../store/boardStore';
 import { useNotesStore } from '../../../store/notesStore';
 import { useTasksStore } from '../../../store/tasksStore';
@@ -53,9 +54,7 @@ export function SourcePicker({ label, withFolders, verb, markOf, onPick }: Props
           icon={source.noteId === null ? 'folder-outline' : 'note-text-outline'}
           title={source.name}
           aria-label={`${verb} ${source.name}`}
-          detail={[`${source.tasks} ${source.tasks === 1 ? 'task' : 'tasks'}`, source.folder]
-            .filter(Boolean)
-            .join(' · ')}
+          detail={[counted(source.tasks, 'task'), source.folder].filter(Boolean).join(' · ')}
           trailing={markOf(source)}
           onPress={() => onPick(source)}
           style={styles.row}

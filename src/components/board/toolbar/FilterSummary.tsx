@@ -49,7 +49,7 @@ export function FilterSummary() {
     <View testID="filter-summary" style={styles.row}>
       <View style={styles.chips}>
         <Text role="status" style={[styles.count, { color }]}>
-          {`${sum('matching')} of ${countOfCards(sum('total'))}`}
+          {`${sum('matching').toLocaleString('en')} of ${countOfCards(sum('total'))}`}
         </Text>
         {filterTitle !== null && (
           <Removable label={filterTitle} onRemove={() => applyFilter({ noteId: null })} />
