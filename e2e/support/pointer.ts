@@ -26,6 +26,8 @@ export async function pointerOf(page: Page, kind: PointerKind) {
   }
 
   const pointer = {
+    press: (point: Point) => send(0, point),
+
     async moveTo(to: Point, steps = 6) {
       const from = at;
       for (let step = 1; step <= steps; step++) {

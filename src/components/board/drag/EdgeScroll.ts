@@ -12,9 +12,13 @@ const INTENT = 16;
 /** On a phone, resting this long at the side turns to the next column. */
 const PAGE_AFTER_MS = 550;
 const PAGE_EDGE = 40;
+/** In points a millisecond: too fast to pick a place between two cards. */
+const RUSH_SPEED = 0.4;
 
 /** Scrolls whatever a dragged card is held against. One serves one drag. */
 export class EdgeScroll {
+  /** True while cards rush past under the pointer. */
+  rushing = false;
   private movedX = false;
   private movedY = false;
   private restedMs = 0;
@@ -44,7 +48,10 @@ export class EdgeScroll {
     }
 
     for (const scroller of this.running) if (!pulls.has(scroller)) scroller.scrollBy(0);
-    for (const [scroller, pull] of pulls) scroller.scrollBy(scrollStep(pull, elapsedMs));
+    const moves = [...pulls].map(([scroller, pull]) =>
+      scroller.scrollBy(scrollStep(pull, elapsedMs)),
+    );
+    this.rushing = moves.some((distance) => distance > RUSH_SPEED * elapsedMs);
     this.running = [...pulls.keys()];
     this.turnPage(Math.sign(pagePull), elapsedMs);
   }

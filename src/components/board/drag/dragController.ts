@@ -56,17 +56,19 @@ export function liftCard(stageId: string, point: Point): boolean {
   return true;
 }
 
-function aim({ pointer }: Drag): void {
+/** With `holdGap`, only a change of stage counts, so that rushing cards do not shuffle as well. */
+function aim({ pointer }: Drag, holdGap = false): void {
   const { lifted, target } = useDragState.getState();
   const next = lifted && findTarget(pointer, lifted, target);
-  if (next?.stage.id === target?.stage.id && next?.gap === target?.gap) return;
-  if (next && next.stage.id !== target?.stage.id) haptics.select();
+  const sameStage = next?.stage.id === target?.stage.id;
+  if (sameStage && (holdGap || next?.gap === target?.gap)) return;
+  if (next && !sameStage) haptics.select();
   useDragState.setState({ target: next });
 }
 
 function runFrames(running: Drag, previous?: number): void {
   running.frame = requestAnimationFrame((now) => {
-    aim(running);
+    aim(running, running.scroll.rushing);
     const elapsed = Math.min(LONGEST_FRAME_MS, now - (previous ?? now));
     running.scroll.step(running.pointer, useDragState.getState().target, elapsed);
     runFrames(running, now);

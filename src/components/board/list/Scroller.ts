@@ -54,10 +54,12 @@ export class Scroller {
     if (!animated) this.moved(to);
   }
 
-  /** One step of a continuous scroll. A step of 0 ends it. */
-  scrollBy(step: number): void {
-    this.aim = step === 0 ? null : this.within((this.aim ?? this.position) + step);
+  /** One step of a continuous scroll, which a step of 0 ends. Returns how far it could go. */
+  scrollBy(step: number): number {
+    const from = this.aim ?? this.position;
+    this.aim = step === 0 ? null : this.within(from + step);
     if (this.aim !== null && this.aim !== this.position) this.scrollTo(this.aim);
+    return Math.abs((this.aim ?? from) - from);
   }
 
   show(start: number, end: number, animated = false): void {

@@ -9,11 +9,8 @@ import type { Scroller } from './Scroller';
 const USUAL_HEIGHT = 78;
 /** A phone's list learns of a scroll some frames late, so it draws further ahead. */
 const OVERSCAN = Platform.OS === 'web' ? 240 : 600;
-/**
- * A scroll runs off the main thread, where one pass of layout and paint for many rows is far less work
- * than a pass for each. A drag scrolls on that thread, so it takes a row at a time and never stalls.
- */
-const SCROLL_BATCH = 10;
+/** One pass of layout and paint for this many rows is far less work than a pass for each. */
+const BATCH = 10;
 /** Under the last card, so that it can scroll clear of the snackbar. */
 export const END_SPACE = 72;
 
@@ -38,11 +35,10 @@ function rangeOf(offsets: Offsets, scroller: Scroller, opening: Opening | null):
   // A list at rest at its top draws no more than shows, which is what a filter key waits for.
   if (top <= 0) return `0 ${rowsBetween(offsets, 0, bottom).end}`;
 
-  const batch = opening ? 1 : SCROLL_BATCH;
   const needed = rowsBetween(offsets, top - OVERSCAN, bottom + OVERSCAN);
-  const end = Math.min(offsets.length - 1, Math.ceil(needed.end / batch) * batch);
+  const end = Math.min(offsets.length - 1, Math.ceil(needed.end / BATCH) * BATCH);
   // A steady number of rows, so that some leave in the same frame as others come.
-  const steady = Math.ceil((viewport + 2 * OVERSCAN) / USUAL_HEIGHT) + batch;
+  const steady = Math.ceil((viewport + 2 * OVERSCAN) / USUAL_HEIGHT) + BATCH;
   return `${Math.max(0, Math.min(needed.start, end - steady))} ${end}`;
 }
 
