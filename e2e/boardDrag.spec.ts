@@ -147,3 +147,18 @@ test('the cards that close up behind a lifted one still fill their column', asyn
     .toBe(0);
   expect((await pointIn(last, 1)).y).toBeGreaterThan(bottom - 10);
 });
+
+test('after rushing to the end of a column, the gap is under the pointer again', async ({
+  app,
+}) => {
+  const board = await openBoard(app, { 'Jobs.md': tasks(...numbered('Job', 25)) }, 25);
+  const mouse = await pointerOf(app.page, 'mouse');
+  await mouse.lift(board.card('Job 1'));
+  await mouse.moveTo(await pointIn(board.column('To do'), 0.99));
+  await expect(board.card('Job 25')).toBeInViewport();
+  await expect(app.page.getByTestId('drop-gap')).toBeInViewport();
+  await mouse.release();
+  await expect
+    .poll(async () => (await board.texts('To do')).slice(-2))
+    .toEqual(['Job 25', 'Job 1']);
+});

@@ -55,11 +55,9 @@ export function ColumnRow({ paged }: { paged: boolean }) {
   const [start = 0, end = 0] = inView.split(',').map(Number);
 
   // Columns out of view catch up after the paint, so that fifty stages answer as fast as five.
-  const later = {
-    columns: useDeferredValue(columns),
-    filtering: useDeferredValue(filtering),
-    spare: useDeferredValue(SPARE_COLUMNS, 0),
-  };
+  const later = { columns: useDeferredValue(columns), filtering: useDeferredValue(filtering) };
+  const painted = useDeferredValue(true, false);
+  const spare = painted ? SPARE_COLUMNS : 0;
   const drawColumn = (column: Column, index: number) => {
     const earlier = later.columns[index];
     const waits = (index < start || index >= end) && earlier?.stage === column.stage;
@@ -69,7 +67,7 @@ export function ColumnRow({ paged }: { paged: boolean }) {
         column={waits ? earlier : column}
         width={heightAt(offsets, index) - LANE_GAP}
         completes={index === columns.length - 1}
-        near={index >= start - later.spare && index < end + later.spare}
+        near={index >= start - spare && index < end + spare}
         filtering={waits ? later.filtering : filtering}
       />
     );
@@ -96,7 +94,7 @@ export function ColumnRow({ paged }: { paged: boolean }) {
         style={paged && styles.snapping}
         contentContainerStyle={[styles.row, { width: contentWidth }]}
       >
-        {columns.map(drawColumn)}
+        {columns.slice(0, painted ? undefined : end + SPARE_COLUMNS).map(drawColumn)}
       </ScrollView>
     </View>
   );

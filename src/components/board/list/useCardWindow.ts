@@ -68,7 +68,8 @@ export function useCardWindow(
     // A row above the view pushed the rest down. On a phone, correcting that would stop a fling.
     const above = topOf(offsets, index + 1) - growth <= scroller.position;
     if (above && Platform.OS === 'web') scroller.scrollTo(scroller.position + growth);
-    else scroller.refresh();
+    // Otherwise nothing has moved, so the paint need not wait for the rows to be counted again.
+    else setTimeout(() => scroller.refresh());
   }
 
   return { offsets, start, end, measure };
