@@ -28,7 +28,7 @@ test('an excerpt is the plain start of the body', () => {
     '# Trip\n\n- [x] Book **van** for [[Move|the move]]\n---\n> See [map](https://a.example)';
   expect(excerptOf(body)).toBe('Trip · Book van for the move · See map');
   expect(excerptOf('2 * 3 * 4 and snake_case_name')).toBe('2 * 3 * 4 and snake_case_name');
-  expect(excerptOf(`a${'🌱'.repeat(1000)}`)).toBe(`a${'🌱'.repeat(59)}`);
+  expect(excerptOf(`a${'🌱'.repeat(1000)}`)).toBe(`a${'🌱'.repeat(59)}…`);
 });
 
 test.each([

@@ -10,5 +10,6 @@ const startOf = (text: string, length: number) =>
 
 /** The start of a body as one line of plain text. */
 export function excerptOf(body: string): string {
-  return startOf(plainWords(startOf(body, READ_LENGTH), EXCERPT_LENGTH), EXCERPT_LENGTH);
+  const words = plainWords(startOf(body, READ_LENGTH), EXCERPT_LENGTH);
+  return words.length > EXCERPT_LENGTH ? `${startOf(words, EXCERPT_LENGTH - 1)}…` : words;
 }
