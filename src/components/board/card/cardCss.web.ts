@@ -8,8 +8,9 @@ const colour = (role: Exclude<keyof Palette, 'stages'>) =>
 const { paddingTop, paddingRight, paddingBottom, paddingLeft } = CARD_PADDING;
 
 // The styles of cardParts.web and Sliding.web. They match those of their phone twins.
+// A contained row keeps its paint while the list scrolls or its neighbours come and go.
 document.head.appendChild(document.createElement('style')).textContent = `
-.card-row { list-style: none; box-sizing: border-box; padding: ${space.xs}px ${space.sm}px; contain: layout style }
+.card-row { list-style: none; box-sizing: border-box; padding: ${space.xs}px ${space.sm}px; contain: content }
 .card {
   position: relative; display: flex; flex-direction: column; cursor: pointer;
   padding: ${paddingTop}px ${paddingRight}px ${paddingBottom}px ${paddingLeft}px;

@@ -99,6 +99,11 @@ export function watchPointer(list: HTMLElement, stageId: string): () => void {
   list.addEventListener('pointerdown', press, { signal });
   // The browser lets a touch be kept from scrolling only if such a listener was there when it began.
   list.addEventListener('touchmove', () => {}, { passive: false, signal });
+  // The browser does the scrolling. React would carry each turn of the wheel through its tree for nothing.
+  const keepWheel = (event: Event) => {
+    if (list.contains(event.target as Node)) event.stopPropagation();
+  };
+  window.addEventListener('wheel', keepWheel, { capture: true, passive: true, signal });
   return () => {
     watching.abort();
     endPress();
