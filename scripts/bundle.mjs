@@ -1,9 +1,10 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { bin, runNode } from './tools.mjs';
+import { writeNotices } from './notices.mjs';
+import { bin, readJson, runNode } from './tools.mjs';
 
-const SHARED = ['src', 'package.json', 'package-lock.json', 'scripts/bundle.mjs'];
+const SHARED = ['src', 'package.json', 'package-lock.json', 'scripts'];
 const WEB = ['App.tsx', 'index.ts', 'app.config.ts', 'assets', 'modules', 'public'];
 const WEB_TOOLS = ['babel.config.js', 'metro.config.js'];
 
@@ -29,22 +30,30 @@ async function whenStale(name, inputs, make) {
 
 function exportWeb() {
   console.error('Building the app…');
+  const flags = ['--platform', 'web', '--output-dir', 'dist/web', '--source-maps'];
   // Progress goes to stderr, because `npm pack` prints its result on stdout.
-  runNode([bin('expo'), 'export', '--platform', 'web', '--output-dir', 'dist/web'], {
-    stdio: ['ignore', 2, 2],
-  });
+  runNode([bin('expo'), 'export', ...flags], { stdio: ['ignore', 2, 2] });
+
+  // The source maps are only there to say which packages went in.
+  const maps = readdirSync('dist/web', { recursive: true })
+    .filter((file) => file.endsWith('.map'))
+    .map((file) => join('dist/web', file));
+  const sources = maps.flatMap((map) => readJson(map).sources);
+  writeNotices('dist/web', sources);
+  for (const map of maps) rmSync(map);
 }
 
 async function bundleProgram() {
   const esbuild = await import('esbuild');
   rmSync('dist/program', { recursive: true, force: true });
-  await esbuild.build({
+  const { metafile } = await esbuild.build({
     entryPoints: ['desktop/cli.ts'],
     outdir: 'dist',
     outExtension: { '.js': '.mjs' },
     chunkNames: 'program/[name]-[hash]',
     bundle: true,
     splitting: true,
+    metafile: true,
     format: 'esm',
     platform: 'node',
     target: 'node20',
@@ -53,6 +62,7 @@ async function bundleProgram() {
       js: "import { createRequire as makeRequire } from 'node:module'; const require = makeRequire(import.meta.url);",
     },
   });
+  writeNotices('dist/program', Object.keys(metafile.inputs));
   // Or its service would stay, and wake `npm start` every second.
   await esbuild.stop();
 }
