@@ -77,3 +77,14 @@ test('strokes are lost only by Discard', async ({ app }) => {
     .poll(() => attachmentFiles(app).map((path) => app.folder.read(path)))
     .toEqual([expect.stringContaining('d="M111 ')]);
 });
+
+test('a stroke that the pen is still drawing is kept on leaving', async ({ app }) => {
+  await app.page.mouse.move(111, 600);
+  await app.page.mouse.down();
+  await app.page.mouse.move(300, 700);
+  await expect(onCanvas(app)).toHaveCount(2);
+  await app.page.goBack();
+  await expect
+    .poll(() => attachmentFiles(app).map((path) => app.folder.read(path)))
+    .toEqual([expect.stringContaining('d="M111 ')]);
+});

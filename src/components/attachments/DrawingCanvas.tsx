@@ -24,7 +24,8 @@ export function DrawingCanvas({ noteId, onClose }: { noteId: string; onClose: ()
   const paths = useMemo(() => strokes.map(pathOf), [strokes]);
   const [isAsking, setAsking] = useState(false);
   const isBlank = strokes.length === 0;
-  const { save, discard, error } = useDrawingSave(noteId, strokes, onClose);
+  const drawn = live ? [...strokes, live] : strokes;
+  const { save, discard, error } = useDrawingSave(noteId, drawn, onClose);
 
   useKey(({ key, command, shift }) => {
     if (!command || shift || key.toLowerCase() !== 'z') return false;

@@ -26,6 +26,8 @@ export function PenSurface({ input, children }: { input: PenInput; children: Rea
       style={surface}
       onPointerDown={begin}
       onPointerMove={(event) => input.move(event.pointerId, pointsOf(event))}
+      // React takes this one in at once. Back could overtake the other, which also covers a cancel.
+      onPointerUp={(event) => input.up(event.pointerId)}
       onLostPointerCapture={(event) => input.up(event.pointerId)}
     >
       {children}
