@@ -41,8 +41,7 @@ export function useReadingOrder<Item>({ data, keyExtractor }: FlashListProps<Ite
   };
 
   const onCommitLayoutEffect = () => {
-    const list = document.getElementById(id);
-    const cells = [...(list?.querySelectorAll<HTMLElement>('[data-row]') ?? [])];
+    const cells = [...document.querySelectorAll<HTMLElement>(`#${CSS.escape(id)} [data-row]`)];
     cells.sort((a, b) => indexOf(a) - indexOf(b));
     const active = document.activeElement as HTMLElement;
     const holder = cells.findIndex((cell) => cell.contains(active));
