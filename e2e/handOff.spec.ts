@@ -17,9 +17,14 @@ test('a purchase unlocks the hand-off, which carries the task and its lines', as
   page,
 }) => {
   const press = (name: string) => page.getByRole('button', { name, exact: true }).click();
+  const openTask = async () => {
+    await press('Plan picnic');
+    // The nested lines come a moment later, and move the sheet's buttons.
+    await expect(page.getByTestId('task-detail')).toContainText('by the lake');
+  };
   app.folder.write({ 'June.md': '- [ ] Plan picnic\n  by the lake\n  - [ ] Bake rolls\nLater' });
   await app.open('/todos');
-  await press('Plan picnic');
+  await openTask();
   await press('Hand off');
   await press('Buy lifetime');
 
@@ -35,7 +40,7 @@ test('a purchase unlocks the hand-off, which carries the task and its lines', as
   await press('Hand off');
   await expect(sheet.getByLabel('Instructions')).toHaveValue('Draft a list');
   await app.restart();
-  await press('Plan picnic');
+  await openTask();
   await press('Hand off');
   await expect(sheet.getByLabel('Instructions')).toHaveValue('Draft a list');
   await expect(sheet.getByRole('radio', { name: 'Gemini' })).toBeChecked();
